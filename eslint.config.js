@@ -46,7 +46,8 @@ const PLATFORM_IMPORT = { regex: '^@?(react|expo)($|[-/])', message: 'src/domain
 
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
-const COLOR_PATTERN = String.raw`/#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i`;
+// `url(#fade)` is an SVG reference, not a color.
+const COLOR_PATTERN = String.raw`/(?<!url\()#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i`;
 const COLOR_LITERAL = {
   selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
   message: 'Use a color token from src/shared/theme.',
