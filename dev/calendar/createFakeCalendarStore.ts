@@ -88,6 +88,7 @@ export function createFakeCalendarStore(fixture: PreviewFixture): FakeCalendarSt
       editSupport: support,
       deleteSupport: support,
       canChangeCalendar: storedEvent.rule === null && support.thisEvent === 'supported',
+      canChangeAllDayForFutureEvents: support.futureEvents === 'supported',
     };
   }
 

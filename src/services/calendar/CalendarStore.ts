@@ -30,6 +30,8 @@ export type EventDetails = {
   editSupport: Record<WriteScope, WriteSupport>;
   deleteSupport: Record<WriteScope, WriteSupport>;
   canChangeCalendar: boolean;
+  /** False when an edit with `futureEvents` cannot switch between timed and all-day. */
+  canChangeAllDayForFutureEvents: boolean;
 };
 
 /** A write found that the occurrence no longer exists. Nothing was written. */
@@ -38,7 +40,10 @@ export class EventNotFoundError extends Error {}
 /** A write found that only the system's calendar app can make this change without loss. Nothing was written. */
 export class SystemAppRequiredError extends Error {}
 
-/** The device's calendars. A write that rejects has left the stored events as they were. */
+/** A write of several steps stopped and could not be rolled back. A duplicate or a part of the change can remain. */
+export class IncompleteWriteError extends Error {}
+
+/** The device's calendars. A write that rejects has left the events as they were, except for `IncompleteWriteError`. */
 export interface CalendarStore {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
