@@ -3,7 +3,7 @@ import type { Day } from '@/domain/dates/day';
 import type { Instant } from '@/domain/dates/instant';
 import type { AllDaySchedule, TimedSchedule } from '@/domain/events/calendarEvent';
 
-// A data value, not a theme token: it replaces the colour of a calendar that has none.
+// eslint-disable-next-line no-restricted-syntax -- Calendar colours are data and do not follow the theme.
 export const DEFAULT_CALENDAR_COLOR = '#7A8FA6';
 
 export function normalizeColor(color: string | null | undefined): string {

@@ -93,7 +93,7 @@ async function deleteFutureOccurrences(context: AndroidContext, target: AndroidT
 
 export async function deleteOccurrence(context: AndroidContext, target: AndroidTarget, scope: WriteScope) {
   const { kind, row, event } = target;
-  if (kind === 'single') return context.library.deleteEventAsync(row.id);
+  if (kind === 'single') return commitRemoval(context, createRowRemoval(context, row.id));
   // Deleting an exception's row can restore the occurrence that it replaced.
   if (kind === 'exception') throw createSystemAppError('Deleting', target);
   if (scope === 'futureEvents') return deleteFutureOccurrences(context, target);

@@ -15,6 +15,7 @@ import {
   requireCalendarEvent,
 } from '../eventMapping';
 import { findLibraryEvent, retryOnce } from '../libraryCalls';
+import { movesPastRuleEnd } from './ruleEnd';
 import { canRewriteAlarms, hasFutureScope, isRecurring, type IosTarget } from './support';
 
 export async function createEvent(
@@ -83,6 +84,9 @@ export async function updateOccurrence(
   }
   const options = getOccurrenceOptions(target, scope);
   const { schedule } = changes;
+  if (schedule && options.futureEvents && (await movesPastRuleEnd(library, target, schedule))) {
+    throw new SystemAppRequiredError(`The new start of ${event.key} would move an occurrence past the rule's end date`);
+  }
   if (!stored.allDay || !schedule || schedule.allDay) {
     await library.updateEventAsync(event.id, createUpdateInput(target, changes), options);
     return;
