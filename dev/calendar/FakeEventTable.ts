@@ -65,7 +65,10 @@ export class FakeEventTable {
   findOccurrence(event: CalendarEvent): LocatedOccurrence | null {
     const storedEvent = this.rowsById.get(event.id)?.event;
     if (!storedEvent) return null;
-    if (!storedEvent.rule) return { storedEvent, index: 0, schedule: storedEvent.schedule };
+    if (!storedEvent.rule) {
+      const isOtherOccurrence = event.recurrence && event.schedule.startDate !== storedEvent.schedule.startDate;
+      return isOtherOccurrence ? null : { storedEvent, index: 0, schedule: storedEvent.schedule };
+    }
     const occurrence = listSeriesOccurrences(
       storedEvent.schedule,
       storedEvent.rule,
