@@ -1,8 +1,11 @@
+import { icons } from './outputs/icons';
+import { illustrations } from './outputs/illustrations';
 import { modelSheet } from './outputs/modelSheet';
 import { refills } from './outputs/refills';
+import { stamps } from './outputs/stamps';
 import type { Output } from './pipeline/output';
 
-const OUTPUTS: readonly Output[] = [refills, modelSheet];
+const OUTPUTS: readonly Output[] = [refills, icons, illustrations, stamps, modelSheet];
 
 function findOutput(name: string): Output {
   const output = OUTPUTS.find((candidate) => candidate.listNames().includes(name));
