@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../i18n/LocaleProvider';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
+
+type Props = Omit<RowProps, 'trailing'> & { onPress(): void; value?: string; valueMark?: ReactNode };
+
+/** A row that opens a screen or a sheet, and shows the current value. */
+export function LinkRow({ value, valueMark, ...rowProps }: Props) {
+  const { formatList } = useFormatter();
+  return (
+    <Row
+      {...rowProps}
+      aria-label={formatList([rowProps.label, value, rowProps.caption])}
+      trailing={
+        <View style={styles.trailing}>
+          {valueMark}
+          {value !== undefined && (
+            <AppText color="mutedText" numberOfLines={2} style={styles.value}>
+              {value}
+            </AppText>
+          )}
+          {!rowProps.disabled && <Icon name="chevron-right" size={18} />}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  value: { flexShrink: 1, textAlign: 'right' },
+});

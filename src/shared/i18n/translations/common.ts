@@ -1,0 +1,43 @@
+const en = {
+  appName: 'Meguri',
+  allow: 'Allow',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  undo: 'Undo',
+  openSettings: 'Open Settings',
+  allDay: 'All day',
+  untitledEvent: '(No title)',
+  untitledCalendar: '(Unnamed calendar)',
+  accessDenied: 'Calendar access is not allowed. Turn it on in Settings.',
+  readFailed: 'Your calendar could not be read.',
+  noCalendarsSelected: 'No calendars selected',
+  fromTime: 'From {{time}}',
+  untilTime: 'Until {{time}}',
+  dayOfSpan: 'Day {{dayNumber}} of {{dayCount}}',
+};
+
+const ja: typeof en = {
+  appName: 'めぐり手帳',
+  allow: '許可する',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  done: '完了',
+  retry: '再試行',
+  undo: '元に戻す',
+  openSettings: '設定を開く',
+  allDay: '終日',
+  untitledEvent: '（タイトルなし）',
+  untitledCalendar: '（名称未設定）',
+  accessDenied: 'カレンダーへのアクセスが許可されていません。設定でオンにしてください。',
+  readFailed: 'カレンダーを読み込めませんでした。',
+  noCalendarsSelected: 'カレンダーが選択されていません',
+  fromTime: '{{time}}から',
+  untilTime: '{{time}}まで',
+  dayOfSpan: '{{dayNumber}}日目（全{{dayCount}}日）',
+};
+
+export const common = { en, ja };
