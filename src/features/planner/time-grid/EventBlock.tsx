@@ -1,0 +1,99 @@
+import { StyleSheet, Text } from 'react-native';
+
+import type { Day } from '@/domain/dates/day';
+import type { CalendarEvent } from '@/domain/events/calendarEvent';
+import type { EventBlock as EventBlockModel } from '@/domain/pages/blockLayout';
+import { useFormatter } from '@/shared/i18n/LocaleProvider';
+import { useCalendarColors } from '@/shared/state/useCalendarColors';
+import { getFontFamily } from '@/shared/theme/typography';
+
+import { PageButton } from '../page/PageButton';
+import { getBlockBox, type GridMetrics } from './gridMetrics';
+
+const TEXT_SIZES = {
+  day: { title: 14, titleLine: 19, detail: 11.5, detailLine: 16, verticalPadding: 2.5 },
+  week: { title: 10, titleLine: 12.5, detail: 0, detailLine: 0, verticalPadding: 2 },
+};
+
+/** Below this width a block has no room for its stripe beside one glyph. */
+const MIN_STRIPED_WIDTH = 20;
+
+type Props = {
+  day: Day;
+  block: EventBlockModel;
+  dayIndex: number;
+  metrics: GridMetrics;
+  onPress(event: CalendarEvent): void;
+};
+
+export function EventBlock({ day, block, dayIndex, metrics, onPress }: Props) {
+  const { formatEventTitle, formatTimeRange, formatShortDate, formatList } = useFormatter();
+  const getCalendarColors = useCalendarColors();
+  const { variant, fontScale } = metrics;
+  const { event } = block.indexedEvent;
+  const { stripe, tint, onTint } = getCalendarColors(event.calendarId);
+  const box = getBlockBox(block, dayIndex, metrics);
+  const sizes = TEXT_SIZES[variant];
+
+  const title = formatEventTitle(block.indexedEvent.title);
+  const detail = [formatTimeRange(block.schedule), event.location?.split('\n')[0]].filter(Boolean).join(' · ');
+  // Only whole lines are drawn, so the block's edge never cuts a glyph.
+  const textHeight = (box.height - 2 * sizes.verticalPadding) / fontScale;
+  const showsDetail = variant === 'day' && textHeight >= sizes.titleLine + sizes.detailLine;
+  const titleLineCount = Math.max(1, Math.floor((textHeight - (showsDetail ? sizes.detailLine : 0)) / sizes.titleLine));
+  const getTextStyle = (text: string, size: number, line: number, weight: 'regular' | 'semibold') => ({
+    color: onTint,
+    fontFamily: getFontFamily(text, weight),
+    fontSize: size * fontScale,
+    lineHeight: line * fontScale,
+    includeFontPadding: false,
+  });
+
+  return (
+    <PageButton
+      testID={`event-${event.id}`}
+      label={formatList([title, variant === 'week' && formatShortDate(day), detail])}
+      onPress={() => onPress(event)}
+      style={[
+        styles[variant],
+        box,
+        {
+          backgroundColor: tint,
+          borderLeftColor: stripe,
+          paddingTop: sizes.verticalPadding + (showsDetail && textHeight > 44 ? 2 : 0),
+        },
+        box.width < MIN_STRIPED_WIDTH && styles.narrow,
+      ]}
+    >
+      <Text
+        numberOfLines={titleLineCount}
+        allowFontScaling={false}
+        style={getTextStyle(title, sizes.title, sizes.titleLine, 'semibold')}
+      >
+        {title}
+      </Text>
+      {showsDetail && (
+        <Text
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={getTextStyle(detail, sizes.detail, sizes.detailLine, 'regular')}
+        >
+          {detail}
+        </Text>
+      )}
+    </PageButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: 8,
+    borderLeftWidth: 3.5,
+    paddingLeft: 8,
+    paddingRight: 4,
+  },
+  week: { position: 'absolute', overflow: 'hidden', borderRadius: 5, borderLeftWidth: 2.5, paddingLeft: 2 },
+  narrow: { borderLeftWidth: 1.5, paddingLeft: 0.5 },
+});

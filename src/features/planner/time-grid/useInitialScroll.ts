@@ -1,0 +1,38 @@
+import { useEffectEvent, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { getFirstEventMinute, type DayColumn } from '@/domain/pages/timeGridPage';
+import { usePlanner, useStores } from '@/shared/state/AppContext';
+
+const MINUTES_ABOVE_NOW = 45;
+const MINUTES_ABOVE_EVENT = 15;
+
+type Options = { columns: DayColumn[]; showsToday: boolean; isLoaded: boolean; minuteHeight: number };
+
+/**
+ * Scrolls a page once, when it gets its dates and events: to now, else to the first event, else to 08:00. It also
+ * scrolls to the planner's `focusMinute`. Other changes leave the user's position alone.
+ */
+export function useInitialScroll({ columns, showsToday, isLoaded, minuteHeight }: Options) {
+  const { device } = useStores();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const firstDay = columns[0]?.day;
+  const focusMinute = usePlanner((state) =>
+    columns.some(({ day }) => day === state.anchorDate) ? state.focusMinute : null,
+  );
+
+  const scrollToStart = useEffectEvent(() => {
+    const minute =
+      focusMinute === null && showsToday
+        ? device.getState().minuteOfDay - MINUTES_ABOVE_NOW
+        : (focusMinute ?? getFirstEventMinute(columns)) - MINUTES_ABOVE_EVENT;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, minute * minuteHeight), animated: false });
+  });
+
+  useLayoutEffect(() => scrollToStart(), [firstDay, isLoaded]);
+  useLayoutEffect(() => {
+    if (focusMinute !== null) scrollToStart();
+  }, [focusMinute]);
+
+  return scrollViewRef;
+}
