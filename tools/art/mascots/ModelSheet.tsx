@@ -36,7 +36,7 @@ const KINAKO_ROWS: KinakoProps[][] = [
   [
     { outfit: KIMONO },
     { outfit: KIMONO, pose: 'standing', leftPaw: [26, 128], rightPaw: [118, 160] },
-    { outfit: YUKATA, pose: 'walking' },
+    { outfit: YUKATA, pose: 'walking', mirrored: true },
     { outfit: COAT, pose: 'jumping', bootColor: '#D9534F', expression: 'happy' },
     { outfit: COAT, pose: 'running', bootColor: '#D9534F' },
     { outfit: YUKATA, pose: 'lying' },

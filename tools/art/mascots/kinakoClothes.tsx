@@ -1,5 +1,14 @@
-import { Clip, createLine, createStroke, KINAKO_OUTLINE, OUTLINE_COLOR, Place, Radial } from '../scenery';
-import { KINAKO_COLORS } from './model';
+import {
+  Clip,
+  createLine,
+  createStroke,
+  KINAKO_OUTLINE,
+  OUTLINE_COLOR,
+  Place,
+  Radial,
+  useIsMirrored,
+} from '../scenery';
+import { KINAKO_COLORS, REFLECTION } from './model';
 
 type FabricPattern = 'dots' | 'stripes' | 'checks' | 'flowers' | 'waves';
 
@@ -51,6 +60,21 @@ const ROBE_PATH = 'M66 120C55 136 50 160 50 186Q50 193 60 194Q100 198 140 194Q15
 const COAT_PATH = 'M66 120C55 136 48 160 45 180Q45 186 54 188Q100 197 146 188Q155 186 155 180C152 160 145 136 134 120Z';
 const SEAM = createStroke(OUTLINE_COLOR, 2.4);
 
+/**
+ * The wearer's left panel lies over the right, so the viewer sees a "y". The reverse is funeral dress, so this cancels
+ * any mirroring of the figure.
+ */
+function RobeOverlap() {
+  return (
+    <g transform={useIsMirrored() ? REFLECTION : undefined}>
+      <path d="M80 126L100 148L120 126Z" fill={KINAKO_COLORS.cream} />
+      <path d="M72 128L98 156L105 149L84 126Z" fill="#FFFDF8" />
+      <path d="M129 128L93 165H80L117 126Z" fill="#FFFDF8" />
+      <path d="M82 176L84 198" fill="none" />
+    </g>
+  );
+}
+
 export function Garment({ outfit: { kind, trimColor }, paint }: { outfit: Outfit; paint: string }) {
   const d = kind === 'coat' ? COAT_PATH : ROBE_PATH;
   return (
@@ -66,9 +90,7 @@ export function Garment({ outfit: { kind, trimColor }, paint }: { outfit: Outfit
           </g>
         ) : (
           <g {...SEAM}>
-            <path d="M80 126L100 148L120 126Z" fill={KINAKO_COLORS.cream} />
-            <path d="M72 128L100 158L106 150L84 126ZM128 128L96 163H84L117 126Z" fill="#FFFDF8" />
-            <path d="M86 176L88 198" fill="none" />
+            <RobeOverlap />
             <path d="M44 158Q100 166 156 158V174Q100 182 44 174Z" fill={trimColor} />
             {kind === 'kimono' && <path d="M44 166Q100 174 156 166M96 170h8" {...createLine('#FFFDF8', 2.6)} />}
           </g>

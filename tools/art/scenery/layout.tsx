@@ -1,15 +1,23 @@
-import { useId, type ReactNode } from 'react';
+import { createContext, use, useId, type ReactNode } from 'react';
 import { createRange, type Area, type Placement } from './geometry';
 import { createRandom, type Random } from './random';
 
 type PlaceProps = Placement & { opacity?: number; children: ReactNode };
 
+const MirroredContext = createContext(false);
+
+/** Returns true inside an odd number of mirrored `Place` elements. */
+export function useIsMirrored(): boolean {
+  return use(MirroredContext);
+}
+
 /** Moves the origin of its children to (x, y), then rotates, scales and mirrors about it. */
 export function Place({ x = 0, y = 0, scale = 1, rotation = 0, mirrored, opacity, children }: PlaceProps) {
   const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${mirrored ? -scale : scale} ${scale})`;
+  const isMirrored = useIsMirrored() !== Boolean(mirrored);
   return (
     <g transform={transform} opacity={opacity}>
-      {children}
+      <MirroredContext value={isMirrored}>{children}</MirroredContext>
     </g>
   );
 }

@@ -1,8 +1,8 @@
 // The doll festival by lamplight. Kinako and Shiratama have taken the places of the emperor and empress.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
 import { FoldingFan } from '../props/FoldingFan';
-import { PeachBlossom, PeachShoot } from '../props/PeachBlossom';
 import { CourtLady, HinaLamp, Hishimochi } from '../props/hinaDolls';
+import { PeachBlossom, PeachShoot } from '../props/PeachBlossom';
 import {
   Band,
   createLine,
@@ -146,19 +146,16 @@ function EmpressCrown() {
   );
 }
 
+/** Each layer's collar runs from the viewer's upper right to lower left, over the other panel. */
 function LayeredRobe() {
-  return (
-    <>
-      {ROBE_LAYER_COLORS.map((color, index) => (
-        <path
-          key={color}
-          d={`M20 ${122 + index * 7}L100 ${144 + index * 8}L180 ${122 + index * 7}V200H20Z`}
-          fill={color}
-          {...createStroke(OUTLINE_COLOR, index === 0 ? 3.6 : 1.6)}
-        />
-      ))}
-    </>
-  );
+  return ROBE_LAYER_COLORS.map((color, index) => (
+    <Place key={color} y={index * 7}>
+      <g fill={color} {...createStroke(OUTLINE_COLOR, index === 0 ? 3.6 : 1.6)}>
+        <path d="M20 122L100 146L180 122V200H20Z" />
+        <path d="M100 146L76 153" />
+      </g>
+    </Place>
+  ));
 }
 
 function ImperialPair() {
