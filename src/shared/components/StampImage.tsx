@@ -8,5 +8,13 @@ type Props = { stampId: StampId; size: number; style?: ImageStyle };
 
 /** Decorative: the date or control that contains it speaks the stamp's name. */
 export function StampImage({ stampId, size, style }: Props) {
-  return <Image source={STAMP_IMAGES[stampId]} style={[{ width: size, height: size }, style]} alt="" aria-hidden />;
+  return (
+    <Image
+      source={STAMP_IMAGES[stampId]}
+      style={[{ width: size, height: size }, style]}
+      alt=""
+      aria-hidden
+      testID={`stamp-image-${stampId}`}
+    />
+  );
 }

@@ -1,5 +1,43 @@
-const en = {};
+const en = {
+  inputLabel: 'Search events',
+  clear: 'Clear search',
+  period: '{{firstMonth}} – {{lastMonth}}',
+  periodLabel: 'Searching from {{firstMonth}} to {{lastMonth}}',
+  extend: 'Extend',
+  extendPeriod: 'Search more years',
+  prompt: 'Find an event by its title, location or notes.',
+  loading: 'Looking through your calendars…',
+  noResult: 'No events match in this period.',
+  accessMissing: 'Allow calendar access to search your events.',
+  chooseCalendars: 'Choose calendars',
+  incomplete: 'Some events could not be read, so results may be missing.',
+  sections: { upcoming: 'Upcoming', past: 'Past' },
+  sectionCount: '{{resultCount}}',
+  resultCount: 'Events found: {{resultCount}}',
+  today: 'Today',
+  weekdayInYear: '{{weekday}}, {{year}}',
+  notesSnippet: 'Notes: {{snippet}}',
+};
 
-const ja: typeof en = {};
+const ja: typeof en = {
+  inputLabel: '予定を検索',
+  clear: '入力を消去',
+  period: '{{firstMonth}}〜{{lastMonth}}',
+  periodLabel: '検索期間は{{firstMonth}}から{{lastMonth}}まで',
+  extend: '広げる',
+  extendPeriod: '検索期間を広げる',
+  prompt: 'タイトル・場所・メモから探せます。',
+  loading: '予定を探しています…',
+  noResult: 'この期間には見つかりませんでした。',
+  accessMissing: '予定を検索するには、\nカレンダーへのアクセスが必要です。',
+  chooseCalendars: 'カレンダーを選ぶ',
+  incomplete: '一部の予定を読み込めませんでした。',
+  sections: { upcoming: 'これからの予定', past: '過去の予定' },
+  sectionCount: '{{resultCount}}件',
+  resultCount: '{{resultCount}}件見つかりました',
+  today: '今日',
+  weekdayInYear: '{{year}}年 {{weekday}}',
+  notesSnippet: 'メモ：{{snippet}}',
+};
 
 export const search = { en, ja };
