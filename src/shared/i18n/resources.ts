@@ -7,6 +7,7 @@ import { editor } from './translations/editor';
 import { guide } from './translations/guide';
 import { permission } from './translations/permission';
 import { planner } from './translations/planner';
+import { recovery } from './translations/recovery';
 import { search } from './translations/search';
 import { settings } from './translations/settings';
 import { stampNames } from './translations/stampNames';
@@ -21,6 +22,7 @@ export function getTranslations(language: Language) {
     guide: guide[language],
     permission: permission[language],
     planner: planner[language],
+    recovery: recovery[language],
     search: search[language],
     settings: settings[language],
     stampNames: stampNames[language],
