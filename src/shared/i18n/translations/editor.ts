@@ -1,5 +1,124 @@
-const en = {};
+const en = {
+  newTitle: 'New event',
+  editTitle: 'Edit event',
+  save: 'Save',
+  title: 'Title',
+  suggestions: 'Recent events',
+  startDate: { label: 'Starts', day: 'Start date', time: 'Start time' },
+  endDate: { label: 'Ends', day: 'End date', time: 'End time' },
+  chooseCalendar: 'Choose',
+  hiddenCalendar: 'Hidden',
+  alarmLimit: 'You can choose up to {{amount}}.',
+  datePicker: {
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+  },
+  timePicker: {
+    hour: 'Hour',
+    minute: 'Minute',
+    minuteValue: 'Minute {{minute}}',
+    morning: 'AM',
+    afternoon: 'PM',
+    earlier: '−1 min',
+    later: '+1 min',
+  },
+  errors: {
+    titleRequired: 'Enter a title.',
+    titleTooLong: 'Keep the title to 200 characters or fewer.',
+    endBeforeStart: 'The end can’t be before the start.',
+    calendarNotWritable: 'This calendar can’t be written to any more. Choose another.',
+    notesTooLong: 'Keep the notes to 2,000 characters or fewer.',
+  },
+  limits: {
+    textOnly: 'To change the date or time of this series, use your phone’s calendar app.',
+    allDay: 'To switch all-day for this series, use your phone’s calendar app.',
+    calendar: 'This event can’t be moved to another calendar here.',
+  },
+  defaultCalendarGone: 'Your default calendar is no longer available, so another one is selected.',
+  noWritableCalendar: 'There is no calendar to save to. Add one, or an account, in your phone’s calendar app.',
+  checkAgain: 'Check again',
+  failures: {
+    failed: 'The event could not be saved. What you entered is still here.',
+    notFound: 'This event was deleted or moved in another app. What you entered is still here.',
+    systemApp:
+      'Only your phone’s calendar app can make this change safely. Nothing was saved, and what you entered is still here.',
+    incomplete:
+      'Saving stopped partway, so the event may appear twice. Please check your calendar before editing it again.',
+    saveAsNew: 'Save as a new event',
+  },
+  saved: 'Event saved',
+  savedHidden: 'Saved to “{{calendar}}”, which is hidden.',
+  showCalendar: 'Show it',
+  showFailed: 'The calendar could not be shown. Try again in Settings.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};
 
-const ja: typeof en = {};
+const ja: typeof en = {
+  newTitle: '新しい予定',
+  editTitle: '予定を編集',
+  save: '保存',
+  title: 'タイトル',
+  suggestions: '最近の予定',
+  startDate: { label: '開始', day: '開始日', time: '開始時刻' },
+  endDate: { label: '終了', day: '終了日', time: '終了時刻' },
+  chooseCalendar: '未選択',
+  hiddenCalendar: '非表示中',
+  alarmLimit: '{{amount}}つまで選べます。',
+  datePicker: {
+    previousYear: '前の年',
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    nextYear: '次の年',
+  },
+  timePicker: {
+    hour: '時',
+    minute: '分',
+    minuteValue: '{{minute}}分',
+    morning: '午前',
+    afternoon: '午後',
+    earlier: '−1分',
+    later: '+1分',
+  },
+  errors: {
+    titleRequired: 'タイトルを入力してください。',
+    titleTooLong: 'タイトルは200文字以内で入力してください。',
+    endBeforeStart: '終了は開始以降の日時にしてください。',
+    calendarNotWritable: 'このカレンダーには保存できません。ほかのカレンダーを選んでください。',
+    notesTooLong: 'メモは2,000文字以内で入力してください。',
+  },
+  limits: {
+    textOnly: 'この繰り返しの日時は、端末のカレンダーアプリで変更できます。',
+    allDay: 'この繰り返しの終日設定は、端末のカレンダーアプリで変更できます。',
+    calendar: 'この予定は、ほかのカレンダーに移動できません。',
+  },
+  defaultCalendarGone: 'いつものカレンダーが見つからないため、別のカレンダーを選んでいます。',
+  noWritableCalendar:
+    '保存できるカレンダーがありません。端末のカレンダーアプリで、カレンダーかアカウントを追加してください。',
+  checkAgain: 'もう一度確認',
+  failures: {
+    failed: '保存できませんでした。入力した内容は残っています。',
+    notFound: 'この予定は、ほかのアプリで削除または変更されました。入力した内容は残っています。',
+    systemApp: 'この変更は、端末のカレンダーアプリでのみ行えます。保存はされていませんが、入力した内容は残っています。',
+    incomplete: '保存が途中で止まりました。予定が重複していないか、ご確認ください。',
+    saveAsNew: '新しい予定として保存',
+  },
+  saved: '予定を保存しました',
+  savedHidden: '非表示中の「{{calendar}}」に保存しました。',
+  showCalendar: '表示する',
+  showFailed: 'カレンダーを表示できませんでした。設定からお試しください。',
+  discard: {
+    title: '入力内容を破棄しますか？',
+    message: 'この内容はまだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '編集を続ける',
+  },
+};
 
 export const editor = { en, ja };

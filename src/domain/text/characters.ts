@@ -1,0 +1,37 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Counts characters as a reader does, so a flag or a family emoji is one. It stops reading at the limit. */
+export function exceedsCharacterCount(text: string, maxCount: number): boolean {
+  if (text.length <= maxCount) return false;
+  let count = 0;
+  for (const _grapheme of splitGraphemes(text)) if (++count > maxCount) return true;
+  return false;
+}
+
+function splitLine(line: string, maxLength: number): string[] {
+  if (line.length <= maxLength) return [line];
+  const parts: string[] = [];
+  let part = '';
+  for (const grapheme of splitGraphemes(line)) {
+    if (part !== '' && part.length + grapheme.length > maxLength) {
+      parts.push(part);
+      part = '';
+    }
+    part += grapheme;
+  }
+  return [...parts, part];
+}
+
+/** Splits `text` into blocks of at most `maxLength` code units: between lines if it can, else between characters. */
+export function splitIntoBlocks(text: string, maxLength: number): string[] {
+  const blocks: string[] = [];
+  for (const line of text.split(/\r?\n/).flatMap((fullLine) => splitLine(fullLine, maxLength))) {
+    const lastBlock = blocks.at(-1);
+    if (lastBlock !== undefined && lastBlock.length + line.length < maxLength) {
+      blocks[blocks.length - 1] = `${lastBlock}\n${line}`;
+    } else {
+      blocks.push(line);
+    }
+  }
+  return blocks;
+}

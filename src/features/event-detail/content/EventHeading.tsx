@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDayAlmanac } from '@/domain/almanac/dayAlmanac';
+import { getScheduleRange, type CalendarEvent } from '@/domain/events/calendarEvent';
+import { createIndexedEvent } from '@/domain/events/eventIndex';
+import { MAX_TITLE_LENGTH } from '@/domain/editing/validation';
+import { exceedsCharacterCount } from '@/domain/text/characters';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { useFormatter } from '@/shared/i18n/LocaleProvider';
+import { useAlmanacOptions } from '@/shared/state/useAlmanacOptions';
+import { useCalendarColors } from '@/shared/state/useCalendarColors';
+import { useTheme } from '@/shared/theme/ThemeProvider';
+import { radius, spacing } from '@/shared/theme/tokens';
+
+import { LongText } from './LongText';
+import { useScheduleText } from './useScheduleText';
+
+const MAX_HEADLINE_LENGTH = 40;
+const COLLAPSED_LINE_COUNT = 3;
+
+export function EventHeading({ event }: { event: CalendarEvent }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatEventTitle, formatHoliday, formatRokuyo } = useFormatter();
+  const { stripe } = useCalendarColors()(event.calendarId);
+  const { dateText, timeText } = useScheduleText(event.schedule);
+  const { holiday, rokuyo } = getDayAlmanac(getScheduleRange(event.schedule).firstDay, useAlmanacOptions());
+  const [isExpanded, setExpanded] = useState(false);
+  const title = formatEventTitle(event.title.trim());
+  // Other apps allow titles that would push the date several screens down.
+  const isOverlong = exceedsCharacterCount(title, MAX_TITLE_LENGTH);
+
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.stripe, { backgroundColor: stripe }]} />
+      <View style={styles.texts}>
+        {isExpanded ? (
+          <LongText text={title} />
+        ) : (
+          <AppText
+            role="heading"
+            selectable={!isOverlong}
+            variant={title.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'}
+            numberOfLines={isOverlong ? COLLAPSED_LINE_COUNT : undefined}
+          >
+            {isOverlong ? createIndexedEvent(event).title : title}
+          </AppText>
+        )}
+        {isOverlong && !isExpanded && (
+          <Button
+            variant="secondary"
+            shape="pill"
+            label={t('detail.showFullTitle')}
+            onPress={() => setExpanded(true)}
+          />
+        )}
+        <View style={styles.date}>
+          <AppText selectable variant="label" style={styles.dateText}>
+            {dateText}
+          </AppText>
+          {rokuyo && (
+            <View style={[styles.rokuyo, { backgroundColor: colors.accentTint }]}>
+              <AppText variant="caption" weight="semibold" color="accent">
+                {formatRokuyo(rokuyo)}
+              </AppText>
+            </View>
+          )}
+          {holiday && (
+            <AppText variant="detail" weight="semibold" color="sunday">
+              {formatHoliday(holiday)}
+            </AppText>
+          )}
+        </View>
+        <AppText selectable color="mutedText">
+          {timeText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: 14, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  stripe: { width: 5, marginVertical: spacing.xs, borderRadius: radius.pill },
+  texts: { flex: 1, gap: spacing.xs },
+  date: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingTop: spacing.xs },
+  dateText: { flexShrink: 1 },
+  rokuyo: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.pill },
+});
