@@ -12,11 +12,11 @@ const ART_WIDTHS = { regular: 330, compact: 236 };
 
 export function TopicPage({ topic }: { topic: (typeof GUIDE_TOPICS)[number] }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const size = height < COMPACT_HEIGHT ? 'compact' : 'regular';
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, styles[size]]}>
-      <Illustration name={`guide-${topic}`} width={ART_WIDTHS[size]} />
+      <Illustration name={`guide-${topic}`} width={ART_WIDTHS[size] / Math.max(fontScale, 1)} />
       <AppText variant={size === 'compact' ? 'title' : 'headline'} role="heading" style={styles.title}>
         {t(`guide.pages.${topic}.title`)}
       </AppText>
