@@ -28,6 +28,8 @@ export interface KinakoProps extends Placement {
   /** Follows the head tilt. */
   headwear?: ReactNode;
   hidesEars?: boolean;
+  /** Set this when the right arm or its prop would cover most of the tail. */
+  hidesTail?: boolean;
   /** Drawn over the torso and outfit, under the arms and head. */
   clothes?: ReactNode;
   outfit?: Outfit;
@@ -83,7 +85,7 @@ export function Kinako(props: KinakoProps) {
       <Place x={-100} y={-SKELETONS[pose].groundY}>
         {outfit && <Fabric id={fabricId} outfit={outfit} />}
         {props.behind}
-        <KinakoTail pose={pose} />
+        {!props.hidesTail && <KinakoTail pose={pose} />}
         {arms.map((arm) => (
           <ArmSilhouette key={arm.side} arm={arm} />
         ))}

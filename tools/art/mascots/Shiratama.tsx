@@ -15,8 +15,8 @@ import {
 import { Eyes, GAZE_OFFSETS, type Expression, type Gaze } from './face';
 import { REFLECTION, SIDES, Symmetric } from './model';
 
-export type ShiratamaPose = 'perched' | 'flying' | 'hopping';
-export type WingPose = 'down' | 'up' | 'spread' | 'holding';
+type ShiratamaPose = 'perched' | 'flying' | 'hopping';
+type WingPose = 'down' | 'up' | 'spread' | 'holding';
 
 /** `x` and `y` place the point between the feet. Slots use model coordinates. */
 export interface ShiratamaProps extends Placement {

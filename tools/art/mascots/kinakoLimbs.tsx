@@ -18,7 +18,7 @@ const LEG_WIDTH = 25;
 const OUTLINE_WIDTH = KINAKO_OUTLINE.strokeWidth;
 const TOE_LINE = createLine(OUTLINE_COLOR, 2);
 
-export interface Arm {
+interface Arm {
   shoulder: Point;
   paw: Point;
 }

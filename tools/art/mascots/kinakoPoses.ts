@@ -10,7 +10,7 @@ export interface Leg {
   footRotation: number;
 }
 
-export interface Skeleton {
+interface Skeleton {
   /** The model y that is placed at the `y` prop. */
   groundY: number;
   /** Rotation of the whole figure about its ground point, in degrees. */
@@ -56,8 +56,8 @@ export const SKELETONS: Record<KinakoPose, Skeleton> = {
     shoulders: UPRIGHT_SHOULDERS,
     paws: { left: [34, 138], right: [118, 164] },
     legs: [
-      { hip: [120, 176], foot: [152, 197], footRotation: -62 },
-      { hip: [82, 174], foot: [54, 192], footRotation: 52 },
+      { hip: [120, 176], foot: [150, 203], footRotation: -48 },
+      { hip: [82, 174], foot: [58, 199], footRotation: 30 },
     ],
   },
   jumping: {
@@ -67,8 +67,8 @@ export const SKELETONS: Record<KinakoPose, Skeleton> = {
     shoulders: UPRIGHT_SHOULDERS,
     paws: { left: [26, 122], right: [174, 122] },
     legs: [
-      { hip: [78, 176], foot: [56, 194], footRotation: 44 },
-      { hip: [122, 176], foot: [140, 199], footRotation: -36 },
+      { hip: [78, 176], foot: [64, 204], footRotation: 20 },
+      { hip: [122, 176], foot: [136, 206], footRotation: -16 },
     ],
   },
   lying: {

@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 import type { Area } from '../scenery';
 import { PROJECT_DIRECTORY } from './files';
 
-export interface Illustration {
+interface Illustration {
   Picture: ComponentType;
   area: Area;
 }

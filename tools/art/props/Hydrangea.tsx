@@ -1,7 +1,7 @@
 import { createLine, createRandom, createRange, Place, Radial, type Placement } from '../scenery';
 
 /** Tones from the shadow between florets to the lightest floret. */
-export const HYDRANGEA_TONES = {
+const HYDRANGEA_TONES = {
   blue: ['#5673C8', '#7396E4', '#93B4F2', '#BBD3FA'],
   violet: ['#7A5FC0', '#9A80DC', '#B7A0EE', '#D6C6F8'],
   pink: ['#C46AAE', '#E08EC4', '#F0AED6', '#FAD0E8'],

@@ -49,13 +49,11 @@ export function PlumBranch({
   hasSnow,
 }: PlumBranchProps) {
   const random = createRandom(seed);
-  const segments = joints
-    .slice(1)
-    .map((end, index) => ({
-      start: joints[index] ?? end,
-      end,
-      thickness: width * (1 - (0.85 * index) / (joints.length - 1)),
-    }));
+  const segments = joints.slice(1).map((end, index) => ({
+    start: joints[index] ?? end,
+    end,
+    thickness: width * (1 - (0.85 * index) / (joints.length - 1)),
+  }));
   return (
     <>
       {hasSnow &&

@@ -2,7 +2,6 @@ import {
   createLine,
   createRange,
   createStroke,
-  Glow,
   GradientPath,
   OUTLINE_COLOR,
   Place,
@@ -72,12 +71,10 @@ export function Sudare({ x, width, height }: { x: number; width: number; height:
   return (
     <Place x={x}>
       <GradientPath d={`M0 0H${width}V${height}H0Z`} colors={['#FDF0C8', '#FFF7D8', '#EAF2BE']} />
-      <Glow x={width * 0.7} y={50} radius={width * 0.3} radiusY={70} color="#FFFFF2" opacity={0.8} />
       <path d={reeds.join('')} stroke="#EBD5A2" strokeWidth={0.7} opacity={0.6} />
-      <path d={`M4 0V${height}M${width - 2} 0V${height}`} stroke="#BFD9A0" strokeWidth={4} />
+      <path d={`M16 0V${height}M${width / 2} 0V${height}M${width - 28} 0V${height}`} stroke="#BFD9A0" strokeWidth={4} />
       <rect y={height - 1} width={width + 2} height={8} rx={4} fill="#E6C486" />
       <path d={`M0 ${height + 2}h${width}M0 ${height + 4.6}h${width}`} stroke="#C9A263" strokeWidth={0.6} />
-      <circle cx={width - 1} cy={height + 3} r={3.4} fill="#F6E0AE" stroke="#C9A263" strokeWidth={0.8} />
     </Place>
   );
 }

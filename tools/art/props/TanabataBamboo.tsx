@@ -16,7 +16,7 @@ export const TANZAKU_COLORS = ['#FF8C96', '#FFDD75', '#8FD5FF', '#FFFAF0', '#CDA
 
 const PAPER_OUTLINE = createStroke(OUTLINE_COLOR, 0.9);
 
-export interface Curve {
+interface Curve {
   start: Point;
   control: Point;
   end: Point;

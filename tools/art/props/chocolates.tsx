@@ -1,4 +1,4 @@
-import { Clip, createLine, createStroke, OUTLINE_COLOR, Place, PROP_OUTLINE, type Placement } from '../scenery';
+import { Clip, createLine, createStroke, OUTLINE_COLOR, Place, type Placement } from '../scenery';
 
 export const CHOCOLATE_COLORS = { dark: '#6B3E2A', milk: '#A2683F', strawberry: '#F58FA8', white: '#FFF0D6' } as const;
 
@@ -43,17 +43,6 @@ export function Truffle({ color, cupColor, ...placement }: HeartProps & { cupCol
         {...createStroke(OUTLINE_COLOR, 1.1)}
       />
       <path d="M-6-6.6L-5-1.6M0-6.6V-1.6M6-6.6L5-1.6" {...createLine('#FFFFFF', 0.9)} opacity={0.7} />
-    </Place>
-  );
-}
-
-/** A ribboned box, 28 points wide, with the origin at the centre of its base. */
-export function ChocolateBox({ color, ribbonColor, ...placement }: HeartProps & { ribbonColor: string }) {
-  return (
-    <Place {...placement}>
-      <path d="M-13-15H13V0H-13ZM-15-21H15V-15H-15Z" fill={color} {...PROP_OUTLINE} />
-      <path d="M0-20.4V-.6" stroke={ribbonColor} strokeWidth={4.6} />
-      <path d="M0-21C-14-21-10-35 0-22C10-35 14-21 0-21Z" fill={ribbonColor} {...createStroke(OUTLINE_COLOR, 1.1)} />
     </Place>
   );
 }

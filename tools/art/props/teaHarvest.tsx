@@ -1,3 +1,4 @@
+import { Steam } from './Steam';
 import {
   Clip,
   createLine,
@@ -45,7 +46,7 @@ export function KashiwaMochi({ mochiColor = '#FFFDF6', ...placement }: Placement
 export function Yunomi(placement: Placement) {
   return (
     <Place {...placement}>
-      <path d="M-2-20Q-5-23-2-26T-2-32M3-20Q1-23 3-25" {...createLine('#FFFFFF', 1.4)} opacity={0.9} />
+      <Steam y={-19} />
       <path d="M-8-15C-8-4-7 0-4 0H4C7 0 8-4 8-15Z" fill="#5577AE" {...PROP_OUTLINE} />
       <ellipse cy={-15} rx={8} ry={2.8} fill="#BCD860" {...PROP_OUTLINE} />
       <path d="M-4-8h.01M0-4h.01M0-9h.01M4-7h.01" {...createLine('#FFFFFF', 2)} />

@@ -1,7 +1,7 @@
 import { CANVAS } from '../canvas';
 import { createRange, type Area, type Placement } from './geometry';
 import { Clip, Place, Scatter } from './layout';
-import { GradientPath } from './light';
+import { Glow, GradientPath } from './light';
 import { createRandom } from './random';
 
 interface BandProps {
@@ -90,5 +90,15 @@ export function Stars({ color = '#FFFFFF', ...scatter }: StarsProps) {
         )
       }
     </Scatter>
+  );
+}
+
+/** A glowing crescent of radius 11. */
+export function CrescentMoon(placement: Placement) {
+  return (
+    <Place {...placement}>
+      <Glow radius={30} color="#FFF6DC" opacity={0.3} />
+      <path d="M2-11A11 11 0 1 1-10 4A10 10 0 0 0 2-11Z" fill="#FFF4CA" />
+    </Place>
   );
 }

@@ -1,7 +1,9 @@
 // A snowy night at the kotatsu. Shiratama poses as a second kagami mochi under Kinako's mikan.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
+import { Fusuma } from '../props/Fusuma';
 import { Mikan } from '../props/Mikan';
 import { GrilledMochi, KagamiMochi, MochiBrazier } from '../props/mochi';
+import { Yunomi } from '../props/teaHarvest';
 import {
   Band,
   Clip,
@@ -20,7 +22,7 @@ import {
 } from '../scenery';
 
 export const accentColor = '#B4500F';
-export const textColor = '#FFF6E4';
+export const textColor = '#FFFAEE';
 export const backgroundColor = '#7A4430';
 
 const WINDOW_PATH = 'M214 60H364V150H214Z';
@@ -84,6 +86,7 @@ function Room() {
     <>
       <Sky colors={['#43292C', '#653C34', '#8A5438']} bottom={176} />
       <Glow x={268} y={110} radius={175} radiusY={110} color="#F2A254" opacity={0.6} />
+      <Fusuma top={45} frameColor="#3E2624" paintingColor="#A06A3C" />
       <Transom />
       <SnowWindow />
       <Band top={160} bottom={174} colors={['#6E4630', '#5A3828']} />
@@ -142,17 +145,6 @@ function Kotatsu() {
   );
 }
 
-function Teacup(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M-2-19q-3-4 0-7t0-7M3-19q-3-3 0-6" {...createLine('#FFFFFF', 1.2)} opacity={0.7} />
-      <path d="M-7-14V-4Q-7 0-3 0H3Q7 0 7-4V-14Z" fill="#DCE8EC" {...PROP_OUTLINE} />
-      <path d="M-3-10V-3M0-10V-3M3-10V-3" {...createLine('#4A6CA8', 1)} />
-      <ellipse cy={-14} rx={7} ry={2.2} fill="#A6C664" {...PROP_OUTLINE} />
-    </Place>
-  );
-}
-
 function MikanBasket(placement: Placement) {
   return (
     <Place {...placement}>
@@ -188,8 +180,8 @@ function Footer() {
       ))}
       <MikanBasket x={46} y={816} scale={1.1} />
       <Mikan x={92} y={818} rotation={20} />
-      <Teacup x={124} y={816} scale={1.15} />
-      <Teacup x={145} y={818} scale={0.8} />
+      <Yunomi x={124} y={816} scale={1.05} />
+      <Yunomi x={145} y={818} scale={0.75} />
       <Mikan x={172} y={816} rotation={-14} hasLeaf />
       <ellipse cx={220} cy={812} rx={30} ry={6} fill="#9E3328" {...PROP_OUTLINE} />
       <GrilledMochi x={208} y={812} scale={1.15} />
@@ -205,8 +197,8 @@ export function Picture() {
     <>
       <Room />
       <PendantLamp x={256} y={86} />
-      <GroundShadow x={146} y={207} width={46} />
-      <MochiBrazier x={146} y={207} />
+      <GroundShadow x={154} y={207} width={46} />
+      <MochiBrazier x={154} y={207} scale={0.92} />
       <Kinako
         x={327}
         y={184}
@@ -215,6 +207,7 @@ export function Picture() {
         expression="happy"
         headTilt={-9}
         leftPaw={[64, 154]}
+        hidesTail
         rightPaw={[150, 140]}
         rightProp={<Mikan x={2} y={-2} scale={2} />}
       />

@@ -3,6 +3,7 @@ import { Kinako, Shiratama, type Outfit } from '../mascots';
 import { Daruma } from '../props/Daruma';
 import { FoldingFan } from '../props/FoldingFan';
 import { Kadomatsu, PineSprig } from '../props/Kadomatsu';
+import { Kasumi } from '../props/Kasumi';
 import {
   Band,
   Cloud,
@@ -58,21 +59,12 @@ function Sunrise() {
   );
 }
 
-/** A band of kasumi, the stylised mist of screen paintings. */
-function Mist(placement: Placement) {
-  return (
-    <Place {...placement} opacity={0.9}>
-      <path d="M-34 0H22M-8 3H4M-12 6H42" {...createLine('#FFF3D6', 4.6)} />
-    </Place>
-  );
-}
-
 function Lake() {
   return (
     <>
       <CloudBank seed={4} y={170} height={36} color="#FFF0D8" opacity={0.85} />
       <MountFuji x={230} y={175} scale={1.06} colors={['#5C68B4', '#7C7CC2', '#E6B4C4']} />
-      <Mist x={388} y={110} mirrored />
+      <Kasumi x={388} y={110} scale={0.7} color="#FFF3D6" opacity={0.9} mirrored />
       <Hill ridge={[158, 164, 171, 174, 166, 154]} bottom={180} colors={['#B79AC6', '#D9AEC4']} />
       <Band top={174} bottom={204} colors={['#FFD9A0', '#E9A9B4', '#B79CCB']} />
       <Glow x={222} y={180} radius={70} radiusY={9} color="#FFF8D0" opacity={1} />
@@ -102,7 +94,7 @@ function Crane(placement: Placement) {
 function Greeting() {
   return (
     <>
-      <Kadomatsu x={140} y={210} scale={0.65} />
+      <Kadomatsu x={148} y={210} scale={0.65} />
       <Kadomatsu x={364} y={201} scale={0.95} mirrored />
       <GroundShadow x={305} y={206} width={74} color="#8A4A68" />
       <GroundShadow x={201} y={206} width={34} color="#8A4A68" />
@@ -153,8 +145,8 @@ function Footer() {
   return (
     <>
       <Band top={750} bottom={830} colors={[backgroundColor, '#FFD59C']} />
-      <Mist x={110} y={778} />
-      <Mist x={270} y={776} mirrored />
+      <Kasumi x={110} y={778} scale={0.7} color="#FFF3D6" opacity={0.9} />
+      <Kasumi x={270} y={776} scale={0.7} color="#FFF3D6" opacity={0.9} mirrored />
       <Waves y={822} rowCount={1} />
       {[16, 120, 196, 298].map((x) => (
         <PineSprig key={x} x={x} y={814} scale={1.4} rotation={x % 3 === 0 ? 10 : -10} />

@@ -150,17 +150,16 @@ function Footer() {
       <CloudBank seed={2} y={803} height={22} color="#FFFFFF" opacity={0.9} />
       <Hill ridge={[798, 801, 796, 799]} bottom={844} colors={['#EBC97C', '#DFB064']} />
       <GrassTufts seed={8} count={22} area={{ x: 0, y: 826, width: 390, height: 18 }} color="#B08544" />
-      {[32, 106, 200, 288].map((x) => (
+      {[32, 118, 160, 202, 288].map((x) => (
         <GroundShadow key={x} x={x} y={820} width={36} opacity={0.16} />
       ))}
-      {[74, 148, 246, 384].map((x) => (
-        <Narcissus key={x} x={x} y={x === 148 ? 830 : 824} scale={x === 148 ? 0.7 : 0.95} />
+      {[74, 248, 384].map((x) => (
+        <Narcissus key={x} x={x} y={824} scale={0.95} />
       ))}
       <SpinningTop x={32} y={819} scale={1.15} rotation={-10} color="#D93F3A" />
-      <Hagoita x={98} y={820} rotation={24} color="#D93F3A" />
-      <Hagoita x={208} y={820} rotation={-24} color="#2F62B0" />
-      <path d="M130 786Q136 778 144 778" {...createLine('#5A94CC', 1.3)} strokeDasharray="1 4" />
-      <Shuttlecock x={166} y={786} rotation={-70} />
+      <Hagoita x={92} y={820} rotation={76} color="#D93F3A" />
+      <Hagoita x={228} y={820} rotation={-76} color="#2F62B0" />
+      <Shuttlecock x={160} y={817} rotation={8} />
       <SpinningTop x={288} y={819} scale={1.05} rotation={12} color="#7A5CB8" />
     </>
   );
@@ -179,6 +178,7 @@ export function Picture() {
         expression="happy"
         gaze="left"
         headTilt={4}
+        hidesTail
         rightPaw={REEL_PAW}
         rightProp={<Reel />}
         outfit={{ kind: 'coat', color: '#2F8F74', trimColor: '#FFF6E6' }}

@@ -1,6 +1,7 @@
 // Valentine's baking in a sunlit kitchen. Shiratama ices a heart while Kinako tastes the chocolate.
 import { Kinako, Shiratama } from '../mascots';
-import { CHOCOLATE_COLORS, ChocolateBox, Heart, HeartChocolate, Truffle } from '../props/chocolates';
+import { CHOCOLATE_COLORS, Heart, HeartChocolate, Truffle } from '../props/chocolates';
+import { GiftBox } from '../props/GiftBox';
 import {
   Band,
   Clip,
@@ -41,6 +42,13 @@ function Wall() {
       <Sky colors={['#9ADACA', '#C2EBDC']} />
       {createRange(15).map((index) => (
         <rect key={index} x={index * 28} width={14} height={156} fill="#FFFFFF" opacity={0.16} />
+      ))}
+      {createRange(14).map((column) => (
+        <Place key={column} x={7 + column * 28} y={column % 2 === 0 ? 10 : 25} opacity={0.5}>
+          {createRange(5).map((row) => (
+            <Heart key={row} y={row * 30} scale={0.34} color="#FFFFFF" />
+          ))}
+        </Place>
       ))}
       <Band top={156} bottom={190} colors={['#FFFDF6', '#F3EBDD']} />
       <path d="M0 157H390M0 168H390M0 179H390" stroke="#B9DDD0" strokeWidth={1.2} />
@@ -146,9 +154,8 @@ function Counter() {
       <Band top={208} bottom={290} colors={['#F5B4C0', backgroundColor]} />
       <path d="M0 208.5H390" stroke="#C8965A" strokeWidth={3} />
       <path d="M200 187H280L320 207H222Z" fill="#FFF8DC" opacity={0.5} />
-      <GroundShadow x={142} y={204} width={44} />
-      <ChocolateBox x={132} y={203} scale={0.9} color="#B79AE0" ribbonColor="#FFE08A" />
-      <Truffle x={158} y={205} scale={0.75} color={dark} cupColor="#F7C94F" />
+      <GroundShadow x={148} y={203} width={32} />
+      <GiftBox x={146} y={203} scale={0.95} color="#B79AE0" ribbonColor="#FFE08A" />
     </>
   );
 }
@@ -167,6 +174,7 @@ function Baking() {
         neckwear={{ kind: 'neckerchief', color: '#E2455F' }}
         clothes={<path d="M74 140H126L130 160L146 166V196H54V166L70 160Z" fill="#FFFFFF" {...KINAKO_OUTLINE} />}
         leftPaw={[58, 168]}
+        hidesTail
         rightPaw={[178, 148]}
         rightProp={<Whisk />}
       />
@@ -176,7 +184,7 @@ function Baking() {
       <ellipse cx={190} cy={202} rx={19} ry={4} fill="#FFFFFF" {...PROP_OUTLINE} />
       <HeartChocolate x={189} y={189} scale={1.7} rotation={-8} color={dark} icingColor={strawberry} />
       <GroundShadow x={251} y={204} width={48} />
-      <ChocolateBox x={248} y={204} scale={1.2} color="#E2455F" ribbonColor="#FFE08A" />
+      <GiftBox x={248} y={204} scale={1.25} color="#E2455F" ribbonColor="#FFE08A" />
       <Shiratama
         x={248}
         y={180}

@@ -1,6 +1,7 @@
 // A plum garden on the morning after late snow. Shiratama lands on a bough and tips its snow onto Kinako.
 import { Kinako, Shiratama } from '../mascots';
 import { CRIMSON_BLOSSOMS, OldPlumTree } from '../props/OldPlumTree';
+import { Pagoda } from '../props/Pagoda';
 import { PlumBlossom, PlumBranch } from '../props/PlumBranch';
 import {
   createLine,
@@ -27,21 +28,6 @@ export const backgroundColor = '#E9EBFA';
 const DISTANT_BLOSSOM_TONES = ['#E9A6C6', '#F4C2D8', '#FFFFFF'];
 const SNOW_SHADOW_COLOR = '#7C84C8';
 
-function Pagoda(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0-46V-64M-2-54h4M-2-58h4" {...createLine('#A79CC8', 1.2)} />
-      {createRange(3).map((storey) => (
-        <Place key={storey} y={-storey * 15} scale={1 - storey * 0.12}>
-          <rect x={-9} y={-12} width={18} height={13} fill="#D898AC" />
-          <path d="M-20-13Q-10-14-4-21H4Q10-14 20-13Q16-9 0-10Q-16-9-20-13Z" fill="#FFFFFF" />
-          <path d="M-20-13Q-16-9 0-10Q16-9 20-13" {...createLine('#9C94C4', 1.5)} />
-        </Place>
-      ))}
-    </Place>
-  );
-}
-
 function Garden() {
   return (
     <>
@@ -49,7 +35,7 @@ function Garden() {
       <Glow x={110} y={30} radius={140} color="#FFF8EA" opacity={0.85} />
       <LightRays x={90} y={-10} angles={[34, 46, 58]} length={280} opacity={0.35} />
       <Hill ridge={[150, 140, 148, 126, 136]} bottom={190} colors={['#FFFFFF', '#B4BCEC', '#AEB6E8']} />
-      <Pagoda x={193} y={172} scale={0.85} />
+      <Pagoda x={193} y={168} scale={0.72} roofColor="#9C94C4" wallColor="#D898AC" hasSnow />
       <Hill ridge={[164, 166, 163, 156]} bottom={200} colors={['#EEEFFC', '#C9CEF0']} />
       {createRange(14).map((index) => (
         <Tree
@@ -203,8 +189,8 @@ export function Picture() {
       <Scatter seed={6} count={44} area={{ x: 178, y: 20, width: 212, height: 150 }} scaleRange={[0.5, 1.3]}>
         <circle r={1.5} fill="#FFFFFF" />
       </Scatter>
-      <StoneLantern x={144} y={205} />
-      <SnowRabbit x={192} y={206} scale={0.7} mirrored />
+      <StoneLantern x={154} y={205} scale={0.92} />
+      <SnowRabbit x={196} y={206} scale={0.7} mirrored />
       <OldPlumTree />
       <GroundShadow x={261} y={205} width={84} color={SNOW_SHADOW_COLOR} opacity={0.3} />
       <Kinako
@@ -220,7 +206,7 @@ export function Picture() {
         leftPaw={[80, 156]}
         rightPaw={[122, 160]}
       />
-      <Shiratama x={334} y={137} scale={0.3} expression="wink" gaze="downLeft" leftWing="up" scarfColor="#8DBF5A" />
+      <Shiratama x={334} y={137} scale={0.3} expression="wink" gaze="down" leftWing="up" scarfColor="#8DBF5A" />
       <FallingSnow />
       <Footer />
     </>

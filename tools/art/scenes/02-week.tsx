@@ -8,12 +8,12 @@ import {
   createLine,
   createRange,
   createStroke,
+  CrescentMoon,
   EYE_COLOR,
   Foliage,
   Glow,
   GradientPath,
   GroundShadow,
-  Hill,
   KINAKO_OUTLINE,
   Place,
   PROP_OUTLINE,
@@ -51,15 +51,6 @@ function Dusk() {
       <CloudBank seed={5} y={168} height={26} color="#453672" />
       <Band top={184} bottom={290} colors={['#66528A', '#4E4278', backgroundColor]} />
     </>
-  );
-}
-
-function Moon() {
-  return (
-    <Place x={200} y={80} rotation={50}>
-      <Glow radius={26} opacity={0.3} />
-      <path d="M0-10A10 10 0 0 1 0 10A14 14 0 0 0 0-10Z" fill="#FFF0BC" />
-    </Place>
   );
 }
 
@@ -117,7 +108,7 @@ function House() {
       {createRange(11).map((index) => (
         <circle key={index} cx={285 + index * 10.4} cy={77} r={4.6} fill="#565488" {...createStroke('#2E2C52', 1.2)} />
       ))}
-      <GradientPath d="M300 190H390V216H170Z" colors={['#FFCE80AA', '#FFCE8033']} />
+      <GradientPath d="M300 190H390V232H90Z" colors={['#FFCE80AA', '#FFCE8000']} />
       <path d="M304 184H390V198H304Z" fill="#372A48" />
       <path d="M305 184V201M372 184V201" {...createLine('#6A4238', 5)} />
       <path d="M304 174H392V186H296V181Z" fill="#B87C4A" {...PROP_OUTLINE} />
@@ -182,7 +173,6 @@ function BeanThrowing() {
         x={348}
         y={178}
         expression="eating"
-        gaze="left"
         leftWing="up"
         leftProp={<Soybean x={-12} y={-18} scale={3.2} />}
         headwear={
@@ -213,7 +203,9 @@ function BeanThrowing() {
 function Footer() {
   return (
     <>
-      <Hill ridge={[796, 792, 797, 793]} bottom={844} colors={['#6A5496', '#493C76']} />
+      <Band top={764} bottom={806} colors={[backgroundColor, '#8E5A80']} />
+      <Band top={804} bottom={844} colors={['#C8925A', '#8E5C3E']} />
+      <path d="M0 804H390M0 813H390M0 824H390M0 837H390" {...createLine('#7A4C34', 0.7)} />
       <Glow x={160} y={802} radius={190} radiusY={36} color="#FFB878" opacity={0.5} />
       <Scatter
         seed={6}
@@ -224,12 +216,15 @@ function Footer() {
       >
         <Soybean />
       </Scatter>
-      <OniMask x={34} y={801} scale={1.1} rotation={-10} color="#58A4E0" />
+      {[36, 98, 162, 214, 250, 288].map((x) => (
+        <GroundShadow key={x} x={x} y={818} width={x === 98 ? 66 : 38} opacity={0.35} />
+      ))}
+      <OniMask x={34} y={803} scale={1.05} rotation={-10} color="#58A4E0" />
       <Ehomaki x={96} y={817} />
-      <OtafukuMask x={160} y={798} scale={1.15} />
+      <OtafukuMask x={160} y={800} scale={1.15} />
       <BeanBox x={212} y={817} scale={1.35} />
       <HollySardine x={247} y={818} scale={1.15} rotation={6} />
-      <OniMask x={286} y={801} scale={1.1} rotation={10} color="#E8503F" />
+      <OniMask x={286} y={803} scale={1.05} rotation={10} color="#E8503F" />
     </>
   );
 }
@@ -238,7 +233,7 @@ export function Picture() {
   return (
     <>
       <Dusk />
-      <Moon />
+      <CrescentMoon x={196} y={80} />
       <BambooFence />
       <House />
       <BeanThrowing />

@@ -1,5 +1,6 @@
 // Morning in a strawberry greenhouse. Kinako waits with the basket while Shiratama tugs at the largest berry.
 import { Kinako, Shiratama } from '../mascots';
+import { Overalls } from '../props/clothing';
 import { Strawberry, StrawberryFlower, StrawberryLeaf } from '../props/strawberryPlant';
 import {
   Band,
@@ -137,16 +138,6 @@ function Basket() {
   );
 }
 
-function Overalls() {
-  return (
-    <g {...KINAKO_OUTLINE} fill="#5E8ED0">
-      <path d="M76 130V150H124V130H132L130 162L147 168Q150 186 136 194H64Q50 186 53 168L70 162L68 130Z" />
-      <path d="M88 164H112V174Q100 184 88 174Z" fill="#8FB4E6" strokeWidth={2.2} />
-      <path d="M78 156h.01M122 156h.01" {...createLine('#FFD765', 7)} />
-    </g>
-  );
-}
-
 function Headscarf() {
   const scarfPath = 'M58 54Q70 24 100 24Q130 24 142 54Q100 42 58 54Z';
   return (
@@ -183,12 +174,12 @@ function Pickers() {
         gaze="downRight"
         headTilt={7}
         neckwear="none"
-        clothes={<Overalls />}
+        clothes={<Overalls color="#5E8ED0" trimColor="#FFD765" />}
         headwear={<Headscarf />}
         bootColor="#F7C94F"
         leftPaw={[22, 138]}
         leftProp={<Basket />}
-        rightPaw={[152, 160]}
+        rightPaw={[118, 148]}
       />
       <path d="M374 98Q372 130 356 153" {...createLine('#4C9A4C', 2.4)} />
       <Strawberry x={356} y={153} scale={2.4} rotation={30} outlineWidth={0.62} />

@@ -1,6 +1,7 @@
 // The doll festival by lamplight. Kinako and Shiratama have taken the places of the emperor and empress.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
 import { FoldingFan } from '../props/FoldingFan';
+import { Fusuma } from '../props/Fusuma';
 import { CourtLady, HinaLamp, Hishimochi } from '../props/hinaDolls';
 import { PeachBlossom, PeachShoot } from '../props/PeachBlossom';
 import {
@@ -52,6 +53,7 @@ function Room() {
           <PeachBlossom color="#FFFFFF" />
         </Place>
       </Scatter>
+      <Fusuma top={-4} frameColor="#EDB8A4" paintingColor="#FFFFFF" />
       <Band top={166} bottom={172} colors={['#D9A078', '#C48862']} />
       <Band top={172} bottom={290} colors={['#D8DC9E', '#EEE6B4', backgroundColor]} />
       <path d="M0 190H390" stroke="#9CB07C" strokeWidth={2.4} />
@@ -181,7 +183,6 @@ function ImperialPair() {
         y={174}
         scale={0.31}
         expression="happy"
-        gaze="left"
         clothes={<LayeredRobe />}
         headwear={<EmpressCrown />}
         behind={<path d="M40 140Q22 170 12 190H188Q178 170 160 140Z" fill="#F2688E" {...SHIRATAMA_OUTLINE} />}
@@ -246,7 +247,7 @@ export function Picture() {
       <HinaLamp x={192} y={196} />
       <HinaLamp x={372} y={196} />
       <ImperialPair />
-      <PeachVase x={143} y={209} scale={0.85} />
+      <PeachVase x={152} y={209} scale={0.75} />
       <Footer />
     </>
   );

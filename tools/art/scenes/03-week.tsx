@@ -1,21 +1,27 @@
-// A rapeseed field in low evening sun. Shiratama leads the way after a butterfly as the local train passes.
+// A walk through a rapeseed field in low evening sun. Shiratama follows a butterfly as the local train passes.
 import { Kinako, Shiratama } from '../mascots';
+import { Ladybird } from '../props/Ladybird';
 import { LocalTrainCar } from '../props/LocalTrain';
 import { Rapeseed } from '../props/Rapeseed';
 import {
   Band,
   Cloud,
   createLine,
+  createRange,
   createStroke,
-  EYE_COLOR,
+  getCurvePoint,
   Glow,
+  GradientPath,
   GrassTufts,
+  GroundShadow,
   Hill,
-  KINAKO_OUTLINE,
+  LightRays,
   OUTLINE_COLOR,
   Place,
+  Radial,
   Scatter,
   Sky,
+  Tree,
   type Placement,
 } from '../scenery';
 
@@ -23,7 +29,8 @@ export const accentColor = '#2F7D4A';
 export const textColor = '#1E4638';
 export const backgroundColor = '#F8EFB4';
 
-const SUN = { x: 182, y: 122 };
+const SUN = { x: 200, y: 98 };
+const BLOSSOM_TONES = ['#F2A6BE', '#F9C4D2', '#FFE4E8'];
 
 function Distance() {
   return (
@@ -35,6 +42,7 @@ function Distance() {
       <Cloud x={384} y={80} scale={0.75} color="#FFFBEC" shadeColor="#FFE2B8" />
       <Cloud x={56} y={46} scale={0.8} color="#FFFBEC" shadeColor="#FFE2B8" opacity={0.7} />
       <Hill ridge={[140, 132, 128, 112, 104]} bottom={170} colors={['#8FCFC0', '#E4F0C0']} />
+      <LightRays {...SUN} angles={[-160, -128, -96, -62, -30]} length={190} opacity={0.4} />
       <Hill ridge={[152, 148, 141, 130, 134]} bottom={170} colors={['#96D08C', '#DCEC94']} />
     </>
   );
@@ -43,23 +51,85 @@ function Distance() {
 function Railway() {
   return (
     <>
-      <LocalTrainCar x={198} y={150} scale={0.75} />
-      <LocalTrainCar x={242} y={150} scale={0.75} />
-      <path d="M0 150.6H390" stroke="#C4CC78" strokeWidth={1.4} />
-      <Band top={151} bottom={290} colors={['#FFEB70', '#F2D63E', '#A8CC5A', backgroundColor, backgroundColor]} />
-      <Scatter seed={2} count={200} area={{ x: 0, y: 157, width: 390, height: 22 }} scaleRange={[0.6, 1.3]}>
+      {[192, 216, 242, 270, 300, 332, 362].map((x, index) => (
+        <Tree key={x} seed={x} x={x} y={145} scale={1.05 + index * 0.1} colors={BLOSSOM_TONES} />
+      ))}
+      <LocalTrainCar x={196} y={152} scale={0.78} />
+      <LocalTrainCar x={242} y={152} scale={0.78} />
+      <path d="M0 152.6H390" stroke="#C4CC78" strokeWidth={1.4} />
+    </>
+  );
+}
+
+function Field() {
+  return (
+    <>
+      <Band top={153} bottom={290} colors={['#FFEB70', '#F2D63E', '#A8CC5A', backgroundColor, backgroundColor]} />
+      <Scatter seed={2} count={200} area={{ x: 0, y: 158, width: 390, height: 22 }} scaleRange={[0.6, 1.3]}>
         {(random) => <ellipse rx={2.6} ry={1.4} fill={random.pickItem(['#FFF6A6', '#FFF6A6', '#EBC52A', '#C4D458'])} />}
       </Scatter>
       <Scatter
         seed={4}
-        count={70}
-        area={{ x: 0, y: 186, width: 390, height: 16 }}
-        scaleRange={[0.45, 0.62]}
+        count={90}
+        area={{ x: 0, y: 184, width: 390, height: 14 }}
+        scaleRange={[0.42, 0.56]}
         maxRotation={8}
       >
         <Rapeseed />
       </Scatter>
+      <GradientPath d="M120 216Q170 196 250 193T392 190V222H120Z" colors={['#FBE8BC', '#E9C894']} />
+      <GrassTufts seed={5} count={22} area={{ x: 190, y: 193, width: 200, height: 3 }} color="#6CAE54" />
+      <Scatter
+        seed={7}
+        count={26}
+        area={{ x: 0, y: 216, width: 176, height: 16 }}
+        scaleRange={[0.75, 1]}
+        maxRotation={10}
+      >
+        <Rapeseed />
+      </Scatter>
     </>
+  );
+}
+
+function FlowerCrown() {
+  return (
+    <>
+      <path d="M54 54Q100 26 146 54" {...createLine('#4F9E4E', 7)} />
+      {createRange(7).map((index) => {
+        const [x, y] = getCurvePoint([54, 54], [100, 26], [146, 54], index / 6);
+        return (
+          <Place key={index} x={x} y={y} rotation={index * 20}>
+            <Radial count={4}>
+              <circle
+                cy={-5}
+                r={4.8}
+                fill={index % 2 === 0 ? '#FFDF38' : '#FFFFFF'}
+                {...createStroke(OUTLINE_COLOR, 1.6)}
+              />
+            </Radial>
+            <circle r={3.4} fill="#F2A02A" />
+          </Place>
+        );
+      })}
+    </>
+  );
+}
+
+function Bouquet() {
+  return (
+    <Place rotation={-14}>
+      <path
+        d="M0 2L-30-30L-16-28L-26-52L-6-40L0-60L8-40L26-52L18-28L30-30Z"
+        fill="#3F8A46"
+        {...createStroke(OUTLINE_COLOR, 2.4)}
+      />
+      <path d="M0 0L-6 26M0 0V28M0 0L6 26" {...createLine('#3F8A46', 4)} />
+      {[-24, 22, 0].map((rotation) => (
+        <Rapeseed key={rotation} y={8} rotation={rotation} scale={rotation === 0 ? 1.7 : 1.35} />
+      ))}
+      <path d="M0-12L-16-20V-4ZM0-12L16-20V-4Z" fill="#F2688E" {...createStroke(OUTLINE_COLOR, 2.4)} />
+    </Place>
   );
 }
 
@@ -78,54 +148,31 @@ function CabbageButterfly({ color = '#FFFFFF', ...placement }: Placement & { col
   );
 }
 
-function Beret() {
-  return (
-    <>
-      <path d="M104 22l3-10" {...createLine(OUTLINE_COLOR, 5)} />
-      <path d="M70 46C52 30 84 16 108 20C136 22 152 46 130 50Q100 40 70 46Z" fill="#EE7A68" {...KINAKO_OUTLINE} />
-    </>
-  );
-}
-
 function Walkers() {
   return (
     <>
+      <GroundShadow x={318} y={206} width={72} />
       <Kinako
-        x={322}
-        y={197}
-        scale={0.54}
-        pose="jumping"
-        rotation={-3}
+        x={316}
+        y={206}
+        pose="walking"
         expression="happy"
         gaze="upLeft"
-        headwear={<Beret />}
+        headTilt={6}
+        headwear={<FlowerCrown />}
         outfit={{ kind: 'coat', color: '#6AAEDE', trimColor: '#FFFFFF' }}
         bootColor="#EE7A68"
-        leftPaw={[22, 130]}
-        rightPaw={[186, 140]}
-        rightProp={
-          <>
-            {[18, -2].map((rotation) => (
-              <Rapeseed key={rotation} y={18} rotation={rotation} scale={rotation > 0 ? 1.8 : 2.3} />
-            ))}
-          </>
-        }
+        leftPaw={[16, 166]}
+        leftProp={<Bouquet />}
+        rightPaw={[122, 166]}
       />
-      <Shiratama x={238} y={122} scale={0.28} pose="flying" scarfColor="#7CC06A" />
-      <CabbageButterfly x={199} y={86} rotation={-24} scale={0.9} />
-      <CabbageButterfly x={272} y={82} rotation={24} scale={0.6} color="#FFF0A0" />
+      <GroundShadow x={212} y={207} width={34} />
+      <Shiratama x={210} y={204} scale={0.3} pose="hopping" gaze="upLeft" expression="surprised" scarfColor="#7CC06A" />
+      <CabbageButterfly x={164} y={170} rotation={-24} />
+      <CabbageButterfly x={258} y={90} rotation={24} scale={0.8} color="#FFF0A0" />
+      <Rapeseed x={372} y={222} rotation={-4} scale={1.1} />
+      <Rapeseed x={386} y={224} scale={1.5} />
     </>
-  );
-}
-
-function Ladybird(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <circle cy={-4.4} r={2.6} fill={EYE_COLOR} />
-      <circle r={4.8} fill="#E8483C" {...createStroke(OUTLINE_COLOR, 0.8)} />
-      <path d="M0-4.6V4.6" stroke={EYE_COLOR} strokeWidth={0.7} />
-      <path d="M-2.4-1.4h.01M2.4-1.4h.01M-2 2h.01M2 2h.01" {...createLine(EYE_COLOR, 1.7)} />
-    </Place>
   );
 }
 
@@ -173,16 +220,8 @@ export function Picture() {
     <>
       <Distance />
       <Railway />
+      <Field />
       <Walkers />
-      <Scatter
-        seed={7}
-        count={46}
-        area={{ x: 0, y: 222, width: 390, height: 12 }}
-        scaleRange={[0.75, 0.95]}
-        maxRotation={10}
-      >
-        <Rapeseed />
-      </Scatter>
       <Footer />
     </>
   );

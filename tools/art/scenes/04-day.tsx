@@ -1,6 +1,7 @@
 // Night blossom from a boat. Kinako holds out the lantern, and Shiratama greets the petals from the bow.
 import { Kinako, Shiratama } from '../mascots';
 import { Bonbori } from '../props/Bonbori';
+import { Pagoda } from '../props/Pagoda';
 import {
   Band,
   Blur,
@@ -21,7 +22,6 @@ import {
   Scatter,
   Sky,
   Stars,
-  type Placement,
   type Point,
 } from '../scenery';
 
@@ -45,21 +45,6 @@ const BRANCH_TIPS: Point[] = [
   [380, 122],
 ];
 
-function Pagoda(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0-60V-82M-2-70H2M-2-74H2M-2.5-66H2.5" {...createLine('#44285E', 1.3)} />
-      {createRange(5).map((index) => (
-        <Place key={index} y={-index * 12} scale={1 - index * 0.07}>
-          <rect x={-9} y={-10} width={18} height={12} fill="#54306A" />
-          <rect x={-2} y={-6} width={4} height={5} fill="#FFCF8C" />
-          <path d="M-21-11Q-10-11-4-17H4Q10-11 21-11L17-7.5H-17Z" fill="#44285E" />
-        </Place>
-      ))}
-    </Place>
-  );
-}
-
 function Distance() {
   return (
     <>
@@ -68,7 +53,7 @@ function Distance() {
       <Glow x={320} y={104} radius={84} color="#FFD9C8" opacity={0.55} />
       <circle cx={318} cy={100} r={31} fill="#FFEFCB" />
       <Hill ridge={[140, 134, 144, 146, 132, 130]} bottom={170} colors={['#482A64', '#56306C']} />
-      <Pagoda x={318} y={133} scale={0.7} />
+      <Pagoda x={318} y={133} scale={0.7} roofColor="#44285E" wallColor="#54306A" windowColor="#FFCF8C" />
       {createRange(13).map((index) => {
         const isLit = index > 5;
         return (
@@ -176,6 +161,7 @@ function Boat() {
         expression="wink"
         headTilt={-4}
         leftPaw={[80, 162]}
+        hidesTail
         rightPaw={[176, 168]}
         rightProp={<HandLantern />}
         outfit={{ kind: 'kimono', color: '#F4A6BC', trimColor: '#93357F', pattern: 'flowers' }}

@@ -202,9 +202,9 @@ function TeaBreak() {
         clothes={<TasukiAndApron />}
         headwear={<Headscarf />}
       />
-      <ellipse cx={146} cy={205} rx={31} ry={4.4} fill="#9A5A3C" {...PROP_OUTLINE} />
-      <Kyusu x={136} y={205} scale={0.74} />
-      <Yunomi x={166} y={205} scale={0.75} />
+      <ellipse cx={155} cy={205} rx={27} ry={4.4} fill="#9A5A3C" {...PROP_OUTLINE} />
+      <Kyusu x={146} y={205} scale={0.66} />
+      <Yunomi x={172} y={206} scale={0.66} />
     </>
   );
 }

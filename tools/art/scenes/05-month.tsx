@@ -167,6 +167,7 @@ export function Picture() {
         expression="wink"
         headTilt={5}
         leftPaw={[24, 144]}
+        hidesTail
         rightPaw={[184, 126]}
         leftProp={<ShobuSword />}
         outfit={{ kind: 'kimono', color: '#2C5FA8', trimColor: '#FFD75E', pattern: 'waves' }}

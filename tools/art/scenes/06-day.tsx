@@ -7,6 +7,7 @@ import {
   CloudBank,
   createLine,
   createRange,
+  CrescentMoon,
   Foliage,
   Glow,
   GradientPath,
@@ -29,7 +30,7 @@ export const backgroundColor = '#11333A';
 
 const FIREFLY_COLOR = '#DFFA6A';
 const STREAM_PATH =
-  'M250 151C212 154 236 166 188 173C130 180 60 180 0 192V240H390V198C330 196 270 192 258 178C252 166 226 160 250 151Z';
+  'M250 151C212 154 236 166 188 173C130 180 60 180 0 192V290H390V198C330 196 270 192 258 178C252 166 226 160 250 151Z';
 
 function Firefly(placement: Placement) {
   return (
@@ -75,8 +76,7 @@ function Valley() {
     <>
       <Sky colors={['#0C2238', '#154058', '#2A6C72']} bottom={150} />
       <Stars seed={3} count={24} area={{ x: 0, y: 4, width: 300, height: 44 }} color="#CFE8F0" />
-      <Glow x={222} y={58} radius={34} color="#DFF4E8" opacity={0.35} />
-      <path d="M224 47A11 11 0 1 1 212 62A10 10 0 0 0 224 47Z" fill="#F8F6D4" />
+      <CrescentMoon x={244} y={76} />
       <Hill ridge={[116, 104, 126, 130, 100, 92]} bottom={170} colors={['#17425A', '#2A6468']} />
       <CloudBank seed={9} y={156} height={34} color="#184650" />
       <Hill ridge={[154, 148, 152, 150, 144]} bottom={290} colors={['#235A4E', '#153E3C', backgroundColor]} />
@@ -95,7 +95,7 @@ function Valley() {
 function Stream() {
   return (
     <>
-      <GradientPath d={STREAM_PATH} colors={['#5CA8A8', '#27707F', '#17485A']} />
+      <GradientPath d={STREAM_PATH} colors={['#5CA8A8', '#27707F', '#17485A', backgroundColor]} />
       <Clip d={STREAM_PATH}>
         <Scatter seed={5} count={80} area={{ x: 0, y: 158, width: 390, height: 56 }} scaleRange={[0.5, 1.3]}>
           {(random) => (
@@ -139,6 +139,7 @@ const KINAKO: KinakoProps = {
   gaze: 'left',
   expression: 'surprised',
   leftPaw: [18, 146],
+  hidesTail: true,
   rightPaw: [178, 170],
   rightProp: <Uchiwa />,
   outfit: { kind: 'yukata', color: '#F4F6EC', trimColor: '#E8705C', pattern: 'flowers', patternColor: '#6C9CD4' },

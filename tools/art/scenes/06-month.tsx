@@ -215,7 +215,7 @@ function Footer() {
         <Hydrangea key={x} seed={x} x={x} y={812} scale={1.2} tone={TONES[(index + 1) % TONES.length] ?? 'blue'} />
       ))}
       {RIBBON_COLORS.map((color, index) => (
-        <TeruTeruBozu key={color} x={61 + index * 86} y={764} rotation={index % 2 === 0 ? 7 : -6} ribbonColor={color} />
+        <TeruTeruBozu key={color} x={61 + index * 86} y={770} rotation={index % 2 === 0 ? 7 : -6} ribbonColor={color} />
       ))}
       <Snail x={106} y={797} scale={0.9} />
       <Snail x={275} y={796} scale={0.7} mirrored />

@@ -214,7 +214,7 @@ function PuddlePlay() {
         leftProp={<LeafUmbrella />}
       />
       <PaperBoat x={345} y={202} rotation={7} scale={0.92} />
-      <TreeFrog x={134} y={203} scale={0.85} />
+      <TreeFrog x={143} y={203} scale={0.85} />
       {[
         [194, 104],
         [318, 108],

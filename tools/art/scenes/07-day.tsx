@@ -1,20 +1,22 @@
-// Shiratama cranks out shaved ice for a lounging Kinako, on a veranda in the afternoon heat.
+// Shiratama cranks out shaved ice and Kinako takes the first spoonful, on a veranda in the afternoon heat.
 import { Kinako, Shiratama } from '../mascots';
+import { Cumulonimbus } from '../props/Cumulonimbus';
 import { IceBanner, IceShaver, ShavedIce } from '../props/ShavedIce';
 import { MorningGlory, MorningGloryLeaf, MosquitoCoilPig, Sudare, WindChime } from '../props/SummerVeranda';
 import {
   Band,
+  Cloud,
   CloudBank,
   createLine,
   createRange,
   Foliage,
-  Glow,
   GradientPath,
   GroundShadow,
   Hill,
   KINAKO_OUTLINE,
   LightRays,
   Place,
+  PROP_OUTLINE,
   Scatter,
   SHIRATAMA_OUTLINE,
   Sky,
@@ -32,32 +34,26 @@ const LEAF_COLORS = ['#4E9E62', '#6DB870', '#3E8A5C'];
 function Garden() {
   return (
     <>
-      <Sky colors={['#A9DCF5', '#A5DDF5', '#E3F6EC', '#FBFBD9']} />
-      <CloudBank seed={7} y={134} height={34} color="#FFFFFF" opacity={0.9} />
-      <Hill ridge={[134, 124, 128, 112, 118]} bottom={180} colors={['#8FCAB0', '#C9E8B4']} />
-      <Foliage
-        seed={9}
-        x={362}
-        y={22}
-        width={140}
-        height={84}
-        colors={['#A9DB8C', '#C2E69C', '#DDF2B0']}
-        clumpRadius={6}
-      />
-      <Foliage seed={3} x={378} y={96} width={88} height={92} colors={GARDEN_TONES} clumpRadius={6} />
-      {createRange(7).map((index) => (
+      <Sky colors={['#7CC6F0', '#9AD8F5', '#D8F2F0', '#FBFBD9']} />
+      <Cumulonimbus x={84} y={150} scale={0.9} colors={['#D6ECFA', '#EBF6FD', '#FFFFFF']} opacity={0.55} />
+      <Cloud x={204} y={82} scale={0.65} />
+      <Hill ridge={[146, 150, 138, 118, 124]} bottom={180} colors={['#9AD0BC', '#D2ECBC']} />
+      <Foliage seed={3} x={380} y={128} width={84} height={70} colors={GARDEN_TONES} clumpRadius={6} />
+      {createRange(8).map((index) => (
         <Foliage
           key={index}
           seed={index}
-          x={index * 64}
-          y={156}
-          width={88}
-          height={index % 2 === 0 ? 56 : 42}
+          x={index * 56}
+          y={index < 4 ? 172 : 162}
+          width={76}
+          height={index < 4 ? 26 : 42}
           colors={GARDEN_TONES}
-          clumpRadius={5}
+          clumpRadius={4.5}
         />
       ))}
-      <Glow x={250} y={110} radius={70} color="#FFFBD0" opacity={0.3} />
+      {[8, 122, 164].map((x, index) => (
+        <MorningGlory key={x} x={x} y={166 + index} scale={0.55} color={BLOOM_COLORS[index] ?? accentColor} />
+      ))}
     </>
   );
 }
@@ -65,19 +61,19 @@ function Garden() {
 function MorningGloryVine() {
   return (
     <>
-      <path d="M360 176Q372 150 358 128T366 84T360 56" {...createLine('#3E8A5C', 1.2)} />
+      <path d="M384 176Q370 150 384 128T380 84T386 44" {...createLine('#3E8A5C', 1.2)} />
       <Scatter
         seed={4}
-        count={17}
-        area={{ x: 350, y: 60, width: 34, height: 106 }}
+        count={15}
+        area={{ x: 370, y: 54, width: 20, height: 112 }}
         scaleRange={[0.7, 0.95]}
         maxRotation={50}
       >
         {(random) => <MorningGloryLeaf color={random.pickItem(LEAF_COLORS)} />}
       </Scatter>
-      <MorningGlory x={366} y={78} scale={0.85} color="#E873AE" />
-      <MorningGlory x={354} y={100} color="#5F86E8" />
-      <MorningGlory x={372} y={118} scale={0.8} color="#9570DB" />
+      <MorningGlory x={376} y={72} scale={0.85} color="#E873AE" />
+      <MorningGlory x={372} y={104} color="#5F86E8" />
+      <MorningGlory x={379} y={134} scale={0.8} color="#9570DB" />
     </>
   );
 }
@@ -85,8 +81,8 @@ function MorningGloryVine() {
 function Veranda() {
   return (
     <>
-      <Sudare x={-2} width={178} height={157} />
-      <Band top={FLOOR_Y} bottom={250} colors={['#E0AE72', '#C48C55', '#C48C55']} />
+      <Sudare x={-4} width={398} height={42} />
+      <Band top={FLOOR_Y} bottom={290} colors={['#E0AE72', '#C48C55', '#C48C55', '#DDC48E']} />
       <path d="M0 176.5H390M0 183H390M0 191H390M0 200H390M0 210H390" {...createLine('#A9713F', 0.7)} />
       <GradientPath d="M186 177H382L420 214H214Z" colors={['#FFF3C0', '#FFE9A866']} opacity={0.55} />
       <Scatter seed={2} count={22} area={{ x: 0, y: 180, width: 190, height: 30 }} scaleRange={[0.5, 1.2]}>
@@ -152,37 +148,43 @@ function Footer() {
   );
 }
 
+function Snack() {
+  return (
+    <>
+      <GroundShadow x={154} y={206} width={32} />
+      <GroundShadow x={205} y={199} width={66} />
+      <GroundShadow x={330} y={205} width={82} />
+      <path d="M142 195C132 186 144 182 138 174" {...createLine('#FFFFFF', 1.6)} opacity={0.8} />
+      <MosquitoCoilPig x={154} y={206} scale={0.85} />
+      <IceShaver x={205} y={199} />
+      <Shiratama x={209} y={135} scale={0.3} mirrored expression="wink" gaze="left" headwear={<Hachimaki />} />
+      <ellipse cx={263} cy={205} rx={27} ry={4.4} fill="#B8483C" {...PROP_OUTLINE} />
+      <ShavedIce x={263} y={205} scale={1.2} syrupColor="#F5657A" />
+      <Kinako
+        x={328}
+        y={205}
+        scale={0.56}
+        expression="eating"
+        gaze="left"
+        headTilt={8}
+        outfit={{ kind: 'yukata', color: '#FFF3C4', trimColor: '#4C8FD6', pattern: 'stripes', patternColor: '#9AD0F0' }}
+        leftPaw={[26, 144]}
+        leftProp={<Spoon />}
+      />
+    </>
+  );
+}
+
 export function Picture() {
   return (
     <>
       <Garden />
-      <MorningGloryVine />
-      <LightRays x={150} y={-20} angles={[40, 52, 64]} length={220} opacity={0.5} />
+      <LightRays x={130} y={10} angles={[30, 42, 54]} length={220} opacity={0.4} />
+      <IceBanner x={326} y={60} scale={0.92} rotation={-2} />
+      <WindChime x={256} y={64} scale={1.2} />
       <Veranda />
-      <IceBanner x={256} y={79} rotation={-2} />
-      <WindChime x={305} y={76} />
-      <GroundShadow x={142} y={204} width={36} />
-      <GroundShadow x={203} y={199} width={66} />
-      <GroundShadow x={330} y={204} width={112} />
-      <GroundShadow x={243} y={207} width={30} />
-      <path d="M128 191C116 182 130 178 124 170S126 162 124 161" {...createLine('#FFFFFF', 1.6)} opacity={0.8} />
-      <MosquitoCoilPig x={142} y={204} scale={0.95} />
-      <IceShaver x={203} y={199} />
-      <Shiratama x={207} y={135} scale={0.3} mirrored expression="wink" gaze="left" headwear={<Hachimaki />} />
-      <Kinako
-        x={313}
-        y={204}
-        scale={0.55}
-        pose="lying"
-        expression="eating"
-        gaze="left"
-        headTilt={6}
-        neckwear={{ kind: 'neckerchief', color: '#4C6FB5' }}
-        leftPaw={[27, 130]}
-        leftProp={<Spoon />}
-        headwear={<MorningGlory x={142} y={52} scale={1.6} color="#5F86E8" />}
-      />
-      <ShavedIce x={243} y={207} scale={1.1} syrupColor="#F5657A" />
+      <MorningGloryVine />
+      <Snack />
       <Footer />
     </>
   );

@@ -1,5 +1,6 @@
 // Tanabata: Shiratama flies Kinako's wishes up to the bamboo, across the Milky Way.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
+import { Minka } from '../props/Minka';
 import {
   BambooBranch,
   BambooStalk,
@@ -35,6 +36,7 @@ export const accentColor = '#0B7A78';
 export const textColor = '#FFFFFF';
 export const backgroundColor = '#0C3F48';
 
+const FARMHOUSE_COLORS = { roofColor: '#0A3544', wallColor: '#0E4A52', windowColor: '#FFDF94' };
 const YUKATA: Outfit = { kind: 'yukata', color: '#F79BB0', trimColor: '#FFE08A', pattern: 'flowers' };
 const LEAF_COLORS = ['#5DBE7E', '#86D68C', '#3FA375'];
 const SHADED_LEAF_COLORS = ['#17655C', '#1F7868'];
@@ -82,17 +84,6 @@ function BrightStar({ color, ...placement }: Placement & { color: string }) {
   );
 }
 
-function Farmhouse(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M-9 0V-7H9V0Z" fill="#0E4A52" />
-      <path d="M-13-6L-6-16H6L13-6Z" fill="#0A3544" />
-      <Glow y={-2} radius={12} color="#FFD98A" />
-      <path d="M-6-4.6h4v4h-4ZM-1-4.6h4v4h-4Z" fill="#FFDF94" />
-    </Place>
-  );
-}
-
 function RicePaddies() {
   return (
     <>
@@ -105,9 +96,9 @@ function RicePaddies() {
         d="M0 180Q200 177 390 181M0 190Q90 185 200 188M128 174L104 196M60 174L8 196"
         {...createLine('#135A58', 1.6)}
       />
-      <Farmhouse x={124} y={174} scale={0.9} />
-      <Farmhouse x={176} y={174} scale={0.7} />
-      <Farmhouse x={8} y={174} scale={0.8} />
+      <Minka x={124} y={174} scale={0.54} {...FARMHOUSE_COLORS} />
+      <Minka x={176} y={174} scale={0.42} {...FARMHOUSE_COLORS} />
+      <Minka x={8} y={174} scale={0.48} {...FARMHOUSE_COLORS} />
       <Hill ridge={[204, 199, 189, 187, 190]} bottom={290} colors={['#2C8566', '#0F4A4C', backgroundColor]} />
       <GrassTufts seed={3} count={34} area={{ x: 110, y: 198, width: 280, height: 16 }} color="#4BA777" />
     </>

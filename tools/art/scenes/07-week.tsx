@@ -76,15 +76,15 @@ function Beach() {
       <path d={shoreline} {...createLine('#B5F2E6', 18)} opacity={0.6} />
       <path d={shoreline} {...createLine('#FFFFFF', 7)} />
       <GradientPath d={shoreline} colors={['#FFF0C8', '#F8DEA6']} />
-      <path d="M118 194H150L148 206H110Z" fill="#7FC4F0" />
-      <path d="M126 194L120 206M135 194L130 206M143 194L140 206" stroke="#FFFFFF" strokeWidth={3} />
-      <GroundShadow x={140} y={201} width={40} opacity={0.14} />
-      <Place x={134} y={201} rotation={8}>
+      <path d="M132 194H164L162 206H124Z" fill="#7FC4F0" />
+      <path d="M140 194L134 206M149 194L144 206M157 194L154 206" stroke="#FFFFFF" strokeWidth={3} />
+      <GroundShadow x={152} y={201} width={40} opacity={0.14} />
+      <Place x={148} y={201} rotation={8}>
         <path d="M0 0V-42" {...createLine(OUTLINE_COLOR, 1.6)} />
         <path d="M-22-27Q-18-41 0-41T22-27Q15-30 8-26Q0-30-8-26Q-15-30-22-27Z" fill="#FFD45E" {...PROP_OUTLINE} />
         <path d="M0-41Q7-37 8-26Q0-30-8-26Q-7-37 0-41Z" fill="#FFFFFF" {...PROP_OUTLINE} />
       </Place>
-      <Crab x={163} y={207} scale={0.6} />
+      <Crab x={175} y={210} scale={0.6} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 // A goldfish tears Kinako's scoop and dives into the bowl on Shiratama's head, at a festival stall.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
+import { Chochin } from '../props/Chochin';
 import { CatchBowl, Goldfish, TornPoi, WaterYoyo } from '../props/GoldfishScooping';
 import {
   Band,
@@ -71,19 +72,6 @@ function ShrineApproach() {
   );
 }
 
-function Chochin(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <Glow y={16} radius={30} color="#FFD48E" opacity={0.7} />
-      <path d="M0-8V0" {...createLine(OUTLINE_COLOR, 1)} />
-      <rect x={-5} width={10} height={32} rx={1} fill="#3A2430" />
-      <rect x={-11} y={3} width={22} height={26} rx={10} fill="#F2553F" />
-      <Glow y={16} radius={11} radiusY={13} color="#FFF0B8" opacity={1} />
-      <path d="M-9 8H9M-11 12H11M-11 16H11M-11 20H11M-9 24H9" {...createLine('#B8352F', 0.5)} opacity={0.6} />
-    </Place>
-  );
-}
-
 function GoldfishBag(placement: Placement) {
   return (
     <Place {...placement}>
@@ -117,6 +105,7 @@ function Stall() {
       {createRange(5).map((index) => (
         <Goldfish key={index} x={206 + index * 42} y={70} scale={0.72} color="#FFE7BE" />
       ))}
+      <path d="M204 82V122" {...createLine(OUTLINE_COLOR, 0.9)} />
       <Chochin x={204} y={89} scale={0.85} />
       <Chochin x={204} y={120} scale={0.85} />
     </>
@@ -195,6 +184,7 @@ export function Picture() {
         outfit={YUKATA}
         headwear={<FoxMask />}
         leftPaw={[34, 150]}
+        hidesTail
         rightPaw={[182, 146]}
         rightProp={<TornPoi rotation={22} scale={1.05} />}
       />

@@ -1,19 +1,18 @@
 // Watermelon on a riverside deck, under the summer fireworks.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
+import { Chochin } from '../props/Chochin';
+import { Watermelon, WatermelonSlice } from '../props/watermelons';
 import {
   Band,
-  Clip,
   CloudBank,
   createLine,
   createRandom,
   createRange,
-  EYE_COLOR,
   getCurvePoint,
   Glow,
   GradientPath,
   GroundShadow,
   Hill,
-  KINAKO_OUTLINE,
   Place,
   PROP_OUTLINE,
   Radial,
@@ -32,10 +31,9 @@ const SHORE_Y = 172;
 const YUKATA: Outfit = { kind: 'yukata', color: '#7FB2E5', trimColor: '#FFD873', pattern: 'dots' };
 
 const FIREWORKS = [
-  { x: 236, y: 90, scale: 1.25, color: '#FF9FBC', tipColor: '#FFE9A8' },
-  { x: 356, y: 76, scale: 0.85, color: '#8FE0F0', tipColor: '#FFFFFF' },
-  { x: 296, y: 44, scale: 0.6, color: '#FFD67A', tipColor: '#FFF3D0' },
-  { x: 194, y: 138, scale: 0.36, color: '#BDF0B0', tipColor: '#FFFFFF' },
+  { x: 234, y: 92, scale: 1.15, color: '#FF9FBC', tipColor: '#FFE9A8' },
+  { x: 362, y: 96, scale: 0.8, color: '#8FE0F0', tipColor: '#FFFFFF' },
+  { x: 196, y: 130, scale: 0.36, color: '#BDF0B0', tipColor: '#FFFFFF' },
 ];
 
 function Firework({ color, tipColor, ...placement }: Placement & { color: string; tipColor: string }) {
@@ -52,6 +50,42 @@ function Firework({ color, tipColor, ...placement }: Placement & { color: string
         </Place>
       </Radial>
       <Glow radius={11} color="#FFFFFF" opacity={0.9} />
+    </Place>
+  );
+}
+
+/** A kamuro shell, whose gold trails droop like a willow. */
+function WillowFirework(placement: Placement) {
+  return (
+    <Place {...placement}>
+      <Glow radius={64} color="#FFC45C" opacity={0.45} />
+      {createRange(30).map((index) => {
+        const angle = (index * Math.PI) / 15;
+        const radius = index % 2 === 0 ? 44 : 30;
+        const [x, y] = [Math.cos(angle) * radius, Math.sin(angle) * radius * 0.7];
+        return (
+          <g key={index}>
+            <path d={`M${x * 0.12} ${y * 0.12}Q${x * 0.8} ${y - 8} ${x} ${y + 14}`} {...createLine('#FFD67A', 0.9)} />
+            <circle cx={x * 1.02} cy={y + 18} r={1} fill="#FFF6D6" />
+          </g>
+        );
+      })}
+      <Glow radius={10} color="#FFFFFF" opacity={0.9} />
+    </Place>
+  );
+}
+
+/** A yakatabune, the roofed pleasure boat. The origin is at its waterline. */
+function PleasureBoat(placement: Placement) {
+  return (
+    <Place {...placement}>
+      <Glow y={3} radius={44} radiusY={10} color="#FFC978" opacity={0.8} />
+      <rect x={-21} y={-17} width={44} height={12} fill="#FFDF9A" />
+      <path d="M-21-17V-5M-10-17V-5M1-17V-5M12-17V-5M23-17V-5" {...createLine('#7A4A4A', 1)} />
+      <path d="M-27-16L-20-23H22L29-16ZM-38-10Q-28-6-20-6H31L28 0H-24Q-32-2-38-10Z" fill="#2A2450" />
+      {createRange(6).map((index) => (
+        <ellipse key={index} cx={-21.5 + index * 9} cy={-14} rx={2} ry={2.5} fill="#F7685A" />
+      ))}
     </Place>
   );
 }
@@ -86,44 +120,16 @@ function River() {
   );
 }
 
-/** Sized for a mascot's slot. */
-function WatermelonSlice(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M-34 0A34 32 0 0 0 34 0Z" fill="#5DA86B" />
-      <path d="M-29 0A29 27 0 0 0 29 0Z" fill="#F4F7DC" />
-      <path d="M-26 0A26 23.5 0 0 0 26 0Z" fill="#F2706F" />
-      <path d="M-14 7v2M-5 14v2M0 6v2M6 14v2M14 7v2" {...createLine(EYE_COLOR, 2.6)} />
-      <path d="M-34 0A34 32 0 0 0 34 0Z" fill="none" {...KINAKO_OUTLINE} />
-    </Place>
-  );
-}
-
-function Watermelon(placement: Placement) {
-  const outline = 'M-14-13A14 13 0 1 1 14-13A14 13 0 1 1-14-13Z';
-  return (
-    <Place {...placement}>
-      <path d={outline} fill="#6DB877" />
-      <Clip d={outline}>
-        {[-20, -7, 7, 20].map((bulge) => (
-          <path key={bulge} d={`M0-27Q${bulge} -13 0 1`} {...createLine('#2F6B48', 2.4)} />
-        ))}
-      </Clip>
-      <path d={`${outline}M0-26q0-4 4-4`} fill="none" {...PROP_OUTLINE} />
-    </Place>
-  );
-}
-
 function Deck() {
   return (
     <>
-      <GradientPath d="M160 191H390V290H51Z" colors={['#CC9C6E', '#A97A55']} />
-      <path d="M155 197H390M149 203.5H390M143 210H390" {...createLine('#8A5F42', 0.7)} />
+      <GradientPath d="M206 191H390V290H97Z" colors={['#CC9C6E', '#A97A55']} />
+      <path d="M200 197H390M193 203.5H390M186 210H390" {...createLine('#8A5F42', 0.7)} />
       <Glow x={270} y={197} radius={90} radiusY={8} color="#FFD9B0" opacity={0.5} />
       <GroundShadow x={314} y={203} width={78} />
-      <GroundShadow x={240} y={204} width={40} />
-      <GroundShadow x={180} y={204} width={30} />
-      <Watermelon x={179} y={204} scale={0.9} />
+      <GroundShadow x={244} y={204} width={40} />
+      <GroundShadow x={373} y={207} width={28} />
+      <Watermelon x={372} y={207} scale={0.9} />
       <Kinako
         x={314}
         y={203}
@@ -136,45 +142,73 @@ function Deck() {
         leftPaw={[66, 163]}
         rightPaw={[134, 163]}
       />
-      <Shiratama x={240} y={204} mirrored expression="eating" held={<WatermelonSlice x={100} y={141} scale={1.1} />} />
+      <Shiratama x={244} y={204} mirrored expression="eating" held={<WatermelonSlice x={100} y={141} scale={1.1} />} />
     </>
   );
 }
 
-function Lantern({ color, ...placement }: Placement & { color: string }) {
-  return (
-    <Place {...placement}>
-      <Glow y={11} radius={26} color="#FFC978" opacity={0.55} />
-      <rect x={-4} width={8} height={22} rx={1} fill="#3A2F4A" />
-      <ellipse cy={11} rx={8.5} ry={9} fill={color} />
-      <Glow y={11} radius={8} color="#FFFBE6" opacity={0.9} />
-      <path d="M-7 6.5H7M-8.3 9.5H8.3M-8.3 12.5H8.3M-7 15.5H7" {...createLine('#B8553F', 0.5)} opacity={0.45} />
-    </Place>
-  );
-}
-
 function LanternString({ start, end }: { start: Point; end: Point }) {
-  const control: Point = [(start[0] + end[0]) / 2, start[1] + 26];
+  const control: Point = [(start[0] + end[0]) / 2, start[1] + 14];
   return (
     <>
       <path d={`M${start}Q${control} ${end}`} {...createLine('#8E8BC0', 1)} />
       {createRange(4).map((index) => {
         const [x, y] = getCurvePoint(start, control, end, (index + 0.6) / 4.2);
-        return <Lantern key={index} x={x} y={y} color={index % 2 === 0 ? '#F7806E' : '#FFD98A'} />;
+        return <Chochin key={index} x={x} y={y} scale={0.52} color={index % 2 === 0 ? '#F7806E' : '#FFD98A'} />;
       })}
     </>
+  );
+}
+
+/** A marble-stoppered soda bottle, 32 points tall, with the origin at its base. */
+function Ramune(placement: Placement) {
+  return (
+    <Place {...placement}>
+      <path d="M-6 0V-14Q-3-17-5.5-20Q-6-24-3-27H3Q6-24 5.5-20Q3-17 6-14V0Z" fill="#A4E6EE" {...PROP_OUTLINE} />
+      <rect x={-3.6} y={-32} width={7.2} height={5} rx={1.2} fill="#4A86DC" {...PROP_OUTLINE} />
+      <path d="M-3-11V-3M0-21h.01" {...createLine('#FFFFFF', 2)} />
+    </Place>
+  );
+}
+
+function Sparkler(placement: Placement) {
+  return (
+    <Place {...placement}>
+      <Glow y={-26} radius={20} color="#FFC45C" opacity={0.9} />
+      <path d="M0-8V-26" {...createLine('#F9A8C0', 1.3)} />
+      <Place y={-26}>
+        <Radial count={10}>
+          <path d="M0-3V-8M0-7L2-10.5M0-7L-2-10.5" {...createLine('#FFF0B8', 0.7)} />
+        </Radial>
+        <circle r={2} fill="#FFFFFF" />
+      </Place>
+      <path d="M-8-12H8L6 0H-6Z" fill="#B4C0D8" {...PROP_OUTLINE} />
+    </Place>
   );
 }
 
 function Footer() {
   return (
     <>
-      <Band top={750} bottom={844} colors={[backgroundColor, '#45448A']} />
-      <CloudBank seed={2} y={844} height={30} color="#2C3068" />
-      <CloudBank seed={6} y={846} height={18} color="#20254F" />
-      <LanternString start={[-2, 774]} end={[156, 774]} />
-      <LanternString start={[156, 774]} end={[314, 774]} />
-      <path d="M314 774Q360 792 394 776" {...createLine('#8E8BC0', 1)} />
+      <Band top={750} bottom={812} colors={[backgroundColor, '#6560A6']} />
+      <Band top={811} bottom={844} colors={['#CC9C6E', '#946846']} />
+      <path d="M0 811H390M0 819H390M0 828H390M0 838H390" {...createLine('#7A5238', 0.7)} />
+      {[-2, 156, 314].map((x) => (
+        <LanternString key={x} start={[x, 769]} end={[x + 158, 769]} />
+      ))}
+      {[40, 198].map((x) => (
+        <Place key={x} x={x} y={821}>
+          <ellipse rx={31} ry={4.4} fill="#E6F0FA" {...PROP_OUTLINE} />
+          <WatermelonSlice x={-12} y={-17} scale={0.5} rotation={-10} />
+          <WatermelonSlice x={12} y={-15} scale={0.5} rotation={10} />
+        </Place>
+      ))}
+      {[86, 244].map((x) => (
+        <Ramune key={x} x={x} y={823} scale={0.85} />
+      ))}
+      <Sparkler x={114} y={824} scale={0.85} />
+      <Watermelon x={146} y={823} />
+      <Sparkler x={280} y={824} scale={0.85} />
     </>
   );
 }
@@ -186,6 +220,7 @@ export function Picture() {
       <Stars seed={1} count={26} area={{ x: 0, y: 0, width: 390, height: 50 }} />
       <Stars seed={2} count={26} area={{ x: 178, y: 50, width: 212, height: 90 }} />
       <CloudBank seed={5} y={165} height={40} color="#7A64A6" opacity={0.45} />
+      <WillowFirework x={300} y={62} scale={0.9} />
       {FIREWORKS.map((firework) => (
         <Firework key={firework.x} {...firework} />
       ))}
@@ -193,6 +228,7 @@ export function Picture() {
       <Hill ridge={[154, 161, 156, 163, 150, 156]} bottom={SHORE_Y} colors={['#35376E', '#403F7A']} />
       <Town />
       <River />
+      <PleasureBoat x={168} y={188} scale={0.92} />
       <Deck />
       <Footer />
     </>

@@ -1,5 +1,6 @@
 // Kinako shades Shiratama with a sunflower parasol, on a morning walk through the field.
 import { Kinako, Shiratama, type Outfit } from '../mascots';
+import { Ladybird } from '../props/Ladybird';
 import { MugiwaraHat } from '../props/MugiwaraHat';
 import { DistantSunflower, Sunflower, SunflowerHead, SunflowerLeaf } from '../props/Sunflower';
 import {
@@ -107,17 +108,6 @@ function SunflowerParasol() {
       <path d={stem} {...createLine('#6BB556', 5)} />
       <SunflowerHead x={-58} y={-88} scale={2.2} outlineColor={OUTLINE_COLOR} />
     </>
-  );
-}
-
-function Ladybird(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <circle cy={-4} r={2.2} fill={OUTLINE_COLOR} />
-      <circle r={4.2} fill="#E8483F" />
-      <path d="M0-4V4" {...createLine(OUTLINE_COLOR, 0.6)} />
-      <path d="M-2-1h.01M2-1h.01M-1.8 2h.01M1.8 2h.01" {...createLine(OUTLINE_COLOR, 1.4)} />
-    </Place>
   );
 }
 

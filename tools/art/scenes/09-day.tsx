@@ -1,5 +1,6 @@
 // Kinako picks grapes under the trellis, and Shiratama eats the harvest in the basket.
 import { Kinako, Shiratama } from '../mascots';
+import { Beret, Overalls } from '../props/clothing';
 import { Grape, GrapeBunch, GrapeLeaf, HarvestBasket, Tendril, type GrapeVariety } from '../props/Grapevine';
 import {
   Band,
@@ -44,7 +45,7 @@ function Valley() {
           <GrapeBunch x={9} y={-16} scale={0.22} variety="koshu" opacity={0.6} />
         </Place>
       ))}
-      <Hill ridge={[178, 177, 178]} bottom={270} colors={['#B5D47C', '#76AE62', '#B9D3A0']} />
+      <Hill ridge={[178, 177, 178]} bottom={290} colors={['#B5D47C', '#76AE62', '#B9D3A0']} />
       <Scatter seed={3} count={34} area={{ x: 0, y: 182, width: 390, height: 30 }} scaleRange={[0.5, 1.3]}>
         <ellipse rx={10} ry={2} fill="#FBF7B8" opacity={0.65} />
       </Scatter>
@@ -102,26 +103,6 @@ function Crate(placement: Placement) {
   );
 }
 
-function Overalls() {
-  return (
-    <g {...KINAKO_OUTLINE}>
-      <path d="M74 128L78 148H122L126 128H116L114 146H86L84 128Z" fill="#D9705A" />
-      <path d="M76 146H124Q126 164 145 166C142 186 124 192 100 192S58 186 55 166Q74 164 76 146Z" fill="#D9705A" />
-      <path d="M89 162H111V170Q100 180 89 170Z" fill="#FFE2B0" strokeWidth={2.4} />
-      <path d="M84 153h.01M116 153h.01" {...createLine('#FFE2B0', 6)} />
-    </g>
-  );
-}
-
-function Beret() {
-  return (
-    <Place x={92} y={40} rotation={-10}>
-      <path d="M0-22l3-9" {...createLine(OUTLINE_COLOR, 5)} />
-      <path d="M-34 6C-58-4-30-23 0-23S56-4 34 6Q0-2-34 6Z" fill="#8A5CC0" {...KINAKO_OUTLINE} />
-    </Place>
-  );
-}
-
 function Harvest() {
   return (
     <>
@@ -137,10 +118,10 @@ function Harvest() {
       <GrapeBunch x={190} y={172} scale={0.5} rotation={-14} variety="kyoho" isOutlined />
       <GrapeBunch x={231} y={171} scale={0.5} rotation={16} variety="koshu" isOutlined />
       <HarvestBasket x={210} y={207} scale={0.95} />
-      <GroundShadow x={146} y={204} width={52} />
-      <GrapeBunch x={121} y={190} scale={0.6} rotation={-96} variety="muscat" isOutlined />
-      <GrapeBunch x={169} y={190} scale={0.6} rotation={98} variety="kyoho" isOutlined />
-      <Crate x={145} y={204} scale={0.85} />
+      <GroundShadow x={156} y={204} width={46} />
+      <GrapeBunch x={134} y={191} scale={0.54} rotation={-96} variety="muscat" isOutlined />
+      <GrapeBunch x={176} y={191} scale={0.54} rotation={98} variety="kyoho" isOutlined />
+      <Crate x={155} y={204} scale={0.76} />
     </>
   );
 }
@@ -196,16 +177,17 @@ export function Picture() {
       <GroundShadow x={308} y={206} width={76} />
       <GrapeBunch x={250} y={97} scale={1.2} variety="kyoho" isOutlined />
       <Kinako
-        x={307}
+        x={300}
         y={206}
         pose="standing"
         gaze="upLeft"
         headTilt={9}
         neckwear="none"
-        clothes={<Overalls />}
-        headwear={<Beret />}
+        clothes={<Overalls color="#D9705A" trimColor="#FFE2B0" />}
+        headwear={<Beret color="#8A5CC0" />}
         bootColor="#F2C35B"
-        leftPaw={[10, 117]}
+        leftPaw={[22, 122]}
+        hidesTail
         rightPaw={[174, 150]}
         rightProp={<Snips />}
       />

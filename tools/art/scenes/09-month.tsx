@@ -1,11 +1,12 @@
 // Moon viewing: Kinako reaches for the top dango and finds that it is Shiratama, in rabbit ears.
 import { Kinako, Shiratama, Symmetric, type Outfit } from '../mascots';
+import { Kasumi } from '../props/Kasumi';
+import { Pagoda } from '../props/Pagoda';
 import { Susuki } from '../props/Susuki';
 import { DangoOffering, HarvestMoon, Rabbit } from '../props/Tsukimi';
 import {
   Band,
   createLine,
-  createRange,
   Glow,
   GradientPath,
   GrassTufts,
@@ -34,31 +35,6 @@ const KIMONO: Outfit = {
 const GOLDEN_SUSUKI = { plumeColor: '#FFE7B0', stemColor: '#C99A52' };
 const SHADED_SUSUKI = { plumeColor: '#C4925A', stemColor: '#8A623F' };
 
-/** A stepped band of mist, as on a painted screen. */
-function Kasumi({ color, ...placement }: Placement & { color: string; opacity: number }) {
-  return (
-    <Place {...placement}>
-      <path
-        d="M-40-4H18a4 4 0 0 1 0 8H4a2.5 2.5 0 0 0 0 5H42a4 4 0 0 1 0 8H-20a4 4 0 0 1 0-8H-12a2.5 2.5 0 0 0 0-5H-40a4 4 0 0 1 0-8Z"
-        fill={color}
-      />
-    </Place>
-  );
-}
-
-function Pagoda(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0-34V-48" {...createLine('#2E2130', 1.1)} />
-      {createRange(5).map((index) => (
-        <Place key={index} y={-index * 7} scale={1 - index * 0.08}>
-          <path d="M-5 1V-4H-9L-12-7Q-6-6-3-9H3Q6-6 12-7L9-4H5V1Z" fill="#2E2130" />
-        </Place>
-      ))}
-    </Place>
-  );
-}
-
 function Moor() {
   return (
     <>
@@ -67,7 +43,7 @@ function Moor() {
       <HarvestMoon x={312} y={120} />
       <Kasumi x={238} y={72} scale={0.8} color="#F2C06E" opacity={0.8} />
       <Kasumi x={378} y={74} scale={0.6} color="#E5AE62" opacity={0.85} />
-      <Pagoda x={184} y={166} scale={0.8} />
+      <Pagoda x={184} y={164} scale={0.5} roofColor="#2E2130" wallColor="#2E2130" />
       <Hill ridge={[148, 160, 157, 174, 172, 164]} bottom={200} colors={['#3F2A3A', '#7A5040']} />
       <Hill ridge={[176, 172, 179, 180]} bottom={290} colors={['#A97643', '#4A3032', backgroundColor]} />
       <Glow x={300} y={186} radius={130} radiusY={16} color="#FFD98A" opacity={0.7} />
@@ -170,6 +146,7 @@ export function Picture() {
         gaze="right"
         headTilt={-7}
         outfit={KIMONO}
+        hidesTail
         rightPaw={[188, 132]}
         leftPaw={[80, 162]}
       />

@@ -75,7 +75,11 @@ function CosmosBed({ scale, ...scatter }: CosmosBedProps) {
 function Field() {
   return (
     <>
-      <Hill ridge={[169, 167, 169, 164]} bottom={250} colors={['#F5A8B0', '#A3AE66', '#8A9E5C', '#B9B97C']} />
+      <Hill
+        ridge={[169, 167, 169, 164]}
+        bottom={290}
+        colors={['#F5A8B0', '#A3AE66', '#8A9E5C', '#B9B97C', '#E0C8A0', backgroundColor]}
+      />
       <Scatter seed={5} count={240} area={{ x: 0, y: 168, width: 390, height: 12 }} scaleRange={[0.6, 1.3]}>
         {(random) => <ellipse rx={1.8} ry={1.2} fill={random.pickItem(PETAL_COLORS)} />}
       </Scatter>
@@ -134,6 +138,7 @@ export function Picture() {
         outfit={JACKET}
         neckwear={{ kind: 'neckerchief', color: '#F2B84B' }}
         leftPaw={[28, 132]}
+        hidesTail
         rightPaw={[186, 134]}
         rightProp={<InsectNet />}
       />

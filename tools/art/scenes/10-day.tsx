@@ -1,6 +1,7 @@
 // In the afternoon shade of an osmanthus, Shiratama reads aloud and Kinako dozes over a picture book.
 import { Kinako, Shiratama, Symmetric } from '../mascots';
 import { OsmanthusFloret, OsmanthusSprig } from '../props/Osmanthus';
+import { Steam } from '../props/Steam';
 import {
   Band,
   Clip,
@@ -38,10 +39,11 @@ const THIN_OUTLINE = createStroke(OUTLINE_COLOR, 1.1);
 function Garden() {
   return (
     <>
-      <Sky colors={['#CDEBE2', '#EEF4D8', '#FFF0C4']} bottom={160} />
+      <Sky colors={['#8FCFE0', '#CFEAD8', '#FFE6A8']} bottom={160} />
       <Glow x={110} y={20} radius={150} color="#FFFDE6" opacity={0.9} />
       <Cloud x={40} y={48} scale={0.8} shadeColor="#F3F2DA" opacity={0.8} />
-      <Hill ridge={[132, 124, 134, 118, 126]} bottom={170} colors={['#D3E5C8', '#E8EFCC']} />
+      <Cloud x={208} y={70} scale={0.7} shadeColor="#F3F2DA" />
+      <Hill ridge={[132, 124, 134, 118, 126]} bottom={170} colors={['#AFCFC4', '#E8EFCC']} />
       <CloudBank seed={9} y={160} height={30} color="#C3DBAC" />
       <Band top={159} bottom={184} colors={['#E6D9B8', '#FFF8E4', '#FBF0D4']} />
       <path d="M0 160H390" stroke="#93A5A6" strokeWidth={5} />
@@ -134,7 +136,7 @@ function Teacup(placement: Placement) {
       <path d="M-8-12Q-8-1 0-1T8-12Z" fill="#FFFFFF" {...THIN_OUTLINE} />
       <ellipse cy={-12} rx={8} ry={2} fill="#E39A44" {...THIN_OUTLINE} />
       <OsmanthusFloret y={-5.6} />
-      <path d="M-2-17q-3-3 0-6M3-17q-3-4 0-8" {...createLine('#FFFFFF', 1.4)} />
+      <Steam y={-16} scale={0.8} />
     </Place>
   );
 }

@@ -124,8 +124,8 @@ function PumpkinPatch() {
       <GrassTufts seed={3} count={30} area={{ x: 0, y: 188, width: 390, height: 26 }} color="#5A3170" />
       <Vine x={150} y={197} scale={0.9} />
       <Vine x={384} y={200} mirrored />
-      <Pumpkin x={129} y={199} scale={0.5} variety="cream" rotation={-6} outlineWidth={2} />
-      <Pumpkin x={156} y={205} scale={0.78} isCarved outlineWidth={1.6} />
+      <Pumpkin x={144} y={194} scale={0.5} variety="cream" rotation={-6} outlineWidth={2} />
+      <Pumpkin x={162} y={207} scale={0.78} isCarved outlineWidth={1.6} />
     </>
   );
 }
@@ -188,6 +188,7 @@ function Witch() {
       headwear={<WitchHat />}
       leftPaw={[30, 148]}
       leftProp={<CandyPail />}
+      hidesTail
       rightPaw={[184, 142]}
       rightProp={<Broom />}
     />

@@ -1,103 +1,35 @@
 // Sports day at noon: Kinako rolls the giant ball while Shiratama runs on top of it.
 import { Kinako, Shiratama } from '../mascots';
 import { SchoolBuilding } from '../props/SchoolBuilding';
+import { BeanbagBasket, EntranceGate, FlagString, TEAM_COLORS, Tent, Trophy } from '../props/sportsDay';
 import {
   Band,
   Clip,
   Cloud,
   CloudBank,
   createLine,
-  createRange,
   createStroke,
-  getCurvePoint,
   Glow,
   GroundShadow,
   Hill,
-  LightRays,
   KINAKO_OUTLINE,
+  LightRays,
   OUTLINE_COLOR,
   Place,
   PROP_OUTLINE,
+  Scatter,
   SHIRATAMA_OUTLINE,
   Sky,
   Tree,
   type Placement,
-  type Point,
 } from '../scenery';
 
 export const accentColor = '#CE3434';
 export const textColor = '#16365E';
 export const backgroundColor = '#F2D9AC';
 
-const RED = '#E5484A';
-const BLUE = '#3572C4';
-const YELLOW = '#FFD04E';
-const GREEN = '#46A872';
-const WHITE = '#FFFFFF';
+const { RED, BLUE, YELLOW, WHITE } = TEAM_COLORS;
 const TREE_TONES = ['#7DBE96', '#9AD0A2', '#C2E2A8'];
-
-const FLAG_DESIGNS = [
-  <circle key="Japan" cy={5} r={2.9} fill={RED} />,
-  <g key="France">
-    <path d="M-7 0h4.7v10H-7Z" fill={BLUE} />
-    <path d="M7 0H2.3v10H7Z" fill={RED} />
-  </g>,
-  <g key="Sweden">
-    <path d="M-7 0H7V10H-7Z" fill={BLUE} />
-    <path d="M-7 5H7M-2 0V10" stroke={YELLOW} strokeWidth={2} />
-  </g>,
-  <g key="Italy">
-    <path d="M-7 0h4.7v10H-7Z" fill={GREEN} />
-    <path d="M7 0H2.3v10H7Z" fill={RED} />
-  </g>,
-  <g key="Spain">
-    <path d="M-7 0H7V10H-7Z" fill={RED} />
-    <path d="M-7 5H7" stroke={YELLOW} strokeWidth={5} />
-  </g>,
-  <path key="Finland" d="M-7 5H7M-2 0V10" stroke={BLUE} strokeWidth={2.4} />,
-  <g key="Brazil">
-    <path d="M-7 0H7V10H-7Z" fill={GREEN} />
-    <path d="M-6 5L0 1L6 5L0 9Z" fill={YELLOW} />
-    <circle cy={5} r={2} fill={BLUE} />
-  </g>,
-];
-
-function FlagString({ start, control, end, count }: { start: Point; control: Point; end: Point; count: number }) {
-  return (
-    <>
-      <path d={`M${start}Q${control} ${end}`} {...createLine(WHITE, 0.9)} />
-      {createRange(count).map((index) => {
-        const ratio = (index + 0.6) / count;
-        const [x, y] = getCurvePoint(start, control, end, ratio);
-        const [nextX, nextY] = getCurvePoint(start, control, end, ratio + 0.01);
-        return (
-          <Place key={index} x={x} y={y} rotation={(Math.atan2(nextY - y, nextX - x) * 180) / Math.PI}>
-            <rect x={-7} width={14} height={10} fill={WHITE} />
-            {FLAG_DESIGNS[(index + count) % FLAG_DESIGNS.length]}
-          </Place>
-        );
-      })}
-    </>
-  );
-}
-
-function Tent({ color, ...placement }: Placement & { color: string }) {
-  return (
-    <Place {...placement}>
-      <rect x={-24} y={-16} width={48} height={16} fill="#6F93A6" opacity={0.35} />
-      {createRange(6).map((index) => (
-        <Place key={index} x={-19 + index * 7.6} y={-7}>
-          <path d="M-3.4 7V4a3.4 3 0 0 1 6.8 0V7Z" fill={WHITE} />
-          <circle r={2.8} fill="#F6CFA6" />
-          <path d="M-3-.4a3 3 0 0 1 6 0Z" fill={color} />
-        </Place>
-      ))}
-      <path d="M-24 0V-16M24 0V-16" {...createLine('#8FA3B5', 1)} />
-      <path d="M-26-16L-16-26H16L26-16Z" fill={WHITE} {...createStroke('#CFDCE8', 0.6)} />
-      <path d="M-26-15H26" stroke={color} strokeWidth={2.6} />
-    </Place>
-  );
-}
 
 function Schoolyard() {
   return (
@@ -115,11 +47,17 @@ function Schoolyard() {
         <Tree key={x} seed={x} x={x} y={168} scale={x > 170 ? 1.15 : 0.7} colors={TREE_TONES} />
       ))}
       <Band top={164} bottom={290} colors={['#F6E2B8', '#E9BF86', '#EECB98', backgroundColor]} />
-      <Tent x={142} y={178} scale={0.9} color={RED} />
-      <Tent x={378} y={176} scale={0.9} color={BLUE} />
-      <path d="M0 184Q200 180 390 180M0 196Q200 191 390 192M0 208Q200 205 390 206" {...createLine(WHITE, 1.6)} />
+      <Tent x={6} y={178} scale={0.8} color={RED} />
+      <Tent x={384} y={176} scale={0.9} color={BLUE} />
+      <Band top={180} bottom={290} colors={['#E9A878', '#DE9464', '#E9B888', backgroundColor]} />
+      <path d="M0 180H390M0 192H390M0 207H390" {...createLine(WHITE, 1.6)} />
+      <GroundShadow x={166} y={203} width={54} opacity={0.14} />
+      <EntranceGate x={164} y={202} scale={0.92} />
       <FlagString start={[186, -14]} control={[246, 104]} end={[396, 84]} count={14} />
       <FlagString start={[226, -14]} control={[280, 70]} end={[396, 54]} count={11} />
+      <Scatter seed={3} count={26} area={{ x: 184, y: 62, width: 200, height: 70 }} maxRotation={90}>
+        {(random) => <rect width={3.6} height={2.2} fill={random.pickItem([RED, YELLOW, WHITE, '#F98CA8'])} />}
+      </Scatter>
     </>
   );
 }
@@ -132,7 +70,7 @@ function Runner() {
   return (
     <Kinako
       x={324}
-      y={199}
+      y={202}
       scale={0.55}
       pose="running"
       expression="happy"
@@ -142,10 +80,14 @@ function Runner() {
           <path d="M66 120C55 136 48 160 45 180H155C152 160 145 136 134 120Z" fill={WHITE} />
           <path d="M46 175Q100 184 154 175L155 188Q128 200 104 196L100 190L96 196Q70 200 45 188Z" fill={BLUE} />
           <path d="M72 128Q100 156 128 128" {...createLine(BLUE, 6)} />
+          <path d="M76 153H108V172H76Z" fill={YELLOW} strokeWidth={2} />
+          <path d="M88 160L93 157V168" {...createLine(OUTLINE_COLOR, 3)} />
         </g>
       }
       bootColor={YELLOW}
       leftPaw={[16, 134]}
+      rightPaw={[178, 136]}
+      hidesTail
       headwear={
         <g fill={RED} {...KINAKO_OUTLINE}>
           <path d="M154 58Q176 38 204 50L198 62Q178 52 156 63ZM154 61Q176 64 196 84L184 90Q172 72 154 66Z" />
@@ -161,18 +103,16 @@ function GiantBall(placement: Placement) {
   const outline = 'M-35 0A35 35 0 1 1 35 0A35 35 0 1 1-35 0Z';
   return (
     <Place {...placement}>
-      <path d={outline} fill="#C93540" />
+      <path d={outline} fill={RED} />
       <Clip d={outline}>
-        <circle cx={-6} cy={-7} r={35} fill={RED} />
-        <g transform="rotate(-32)">
-          <ellipse rx={12} ry={35} {...createLine('#B52E3A', 0.7)} />
-          <ellipse rx={26} ry={35} {...createLine('#B52E3A', 0.7)} />
-          <path d="M-36-4Q0 14 36-4" {...createLine(WHITE, 9)} />
+        <g transform="rotate(-32)" {...createStroke('#B52E3A', 0.6)}>
+          <ellipse rx={24} ry={35} fill={WHITE} />
+          <ellipse rx={9} ry={35} fill={RED} />
         </g>
-        <path d="M-27-10Q-24-22-12-27" {...createLine('#FFB0A8', 3.4)} />
+        <path d="M28-24C34 14 4 36-26 26L0 44L44 20Z" fill="#7A2440" opacity={0.2} />
+        <path d="M-30-4Q-29-14-23-21" {...createLine('#FFB0A8', 2.6)} />
       </Clip>
       <path d={outline} fill="none" {...createStroke(OUTLINE_COLOR, 1.7)} />
-      <path d="M-41-10Q-43 4-38 16M-46-2Q-47 6-44 12" {...createLine(WHITE, 1.6)} />
     </Place>
   );
 }
@@ -196,51 +136,16 @@ function BallRider() {
   );
 }
 
-function Beanbag({ color, ...placement }: Placement & { color: string }) {
+function Podium(placement: Placement) {
   return (
     <Place {...placement}>
-      <circle r={5.4} fill={color} {...createStroke(OUTLINE_COLOR, 1)} />
-      <path d="M-1-5Q2.5 0-1 5" {...createLine(OUTLINE_COLOR, 0.5)} strokeDasharray="1 1.3" opacity={0.6} />
-    </Place>
-  );
-}
-
-function BeanbagBasket({ color, ...placement }: Placement & { color: string }) {
-  return (
-    <Place {...placement}>
-      <GroundShadow x={2} y={0} width={38} />
-      {[-4, 5, -10, 0, 10].map((x, index) => (
-        <Beanbag key={x} x={x} y={index < 2 ? -29 : -23} color={color} />
-      ))}
-      <path d="M-16-21L-12 0H12L16-21Z" fill="#E2B065" {...PROP_OUTLINE} />
-      <path d="M-14-14H14M-13-7H13M-8-20L-6 0M0-20V0M8-20L6 0" {...createLine('#AD7A3C', 0.9)} />
-      <path d="M-16-21H16" {...createLine('#8E6234', 3)} />
-      <Beanbag x={24} y={-3} color={color} />
-      <Beanbag x={40} y={1} rotation={50} color={color} />
-    </Place>
-  );
-}
-
-function TugRope() {
-  return createRange(66).map((index) => (
-    <Place key={index} x={index * 6} y={785 + Math.sin(index / 4.2) * 4} rotation={48 + Math.cos(index / 4.2) * 9}>
-      <ellipse
-        rx={5.6}
-        ry={2.6}
-        fill={index === 26 || index === 27 ? RED : '#F7E3B0'}
-        {...createStroke('#8E6234', 0.8)}
-      />
-    </Place>
-  ));
-}
-
-function Medal({ color, ...placement }: Placement & { color: string }) {
-  return (
-    <Place {...placement}>
-      <path d="M-10-19H-4L3-7H-3Z" fill={BLUE} {...PROP_OUTLINE} />
-      <path d="M10-19H4L-3-7H3Z" fill={RED} {...PROP_OUTLINE} />
-      <circle r={10} fill={color} {...PROP_OUTLINE} />
-      <path d="M0-6L1.8-2L6-1.8L2.8 1L3.8 5L0 2.8L-3.8 5L-2.8 1L-6-1.8L-1.8-2Z" fill={WHITE} />
+      <GroundShadow x={4} y={0} width={104} />
+      <path d="M-45 0V-11H-15V0ZM15 0V-7H45V0Z" fill={WHITE} {...PROP_OUTLINE} />
+      <path d="M-15 0V-17H15V0Z" fill={RED} {...PROP_OUTLINE} />
+      <path d="M-2.4-11L.6-13V-4" {...createLine(WHITE, 2)} />
+      <Trophy x={-30} y={-11} scale={0.8} color="#C5CFD9" />
+      <Trophy y={-17} color={YELLOW} />
+      <Trophy x={30} y={-7} scale={0.75} color="#D99562" />
     </Place>
   );
 }
@@ -248,16 +153,15 @@ function Medal({ color, ...placement }: Placement & { color: string }) {
 function Footer() {
   return (
     <>
-      <Band top={750} bottom={844} colors={[backgroundColor, '#E6B67C']} />
+      <Band top={736} bottom={806} colors={[backgroundColor, '#DDF0F4', '#A9DCF8', '#C9ECFA']} />
+      <CloudBank seed={4} y={808} height={24} color="#A6D6A4" />
+      <Band top={804} bottom={844} colors={['#E9A878', '#D98C5C']} />
       <path d="M0 804H390M0 826H390" {...createLine(WHITE, 2)} opacity={0.8} />
-      <TugRope />
-      <Medal x={130} y={812} scale={0.85} rotation={-12} color="#C5CFD9" />
-      <Medal x={157} y={812} scale={1.05} color={YELLOW} />
-      <Medal x={184} y={812} scale={0.85} rotation={12} color="#D99562" />
-      <BeanbagBasket x={38} y={817} color={RED} />
-      <BeanbagBasket x={276} y={817} mirrored color={WHITE} />
-      <Beanbag x={98} y={809} rotation={100} color={RED} />
-      <Beanbag x={216} y={809} rotation={20} color={WHITE} />
+      <FlagString start={[-4, 768]} control={[66, 782]} end={[136, 764]} count={8} />
+      <FlagString start={[178, 764]} control={[284, 784]} end={[394, 768]} count={12} />
+      <BeanbagBasket x={34} y={821} scale={0.9} color={RED} />
+      <Podium x={157} y={821} />
+      <BeanbagBasket x={280} y={821} scale={0.9} mirrored color={WHITE} />
     </>
   );
 }
@@ -266,10 +170,10 @@ export function Picture() {
   return (
     <>
       <Schoolyard />
-      <GroundShadow x={326} y={203} width={70} />
+      <GroundShadow x={326} y={205} width={70} />
       <GroundShadow x={240} y={204} width={66} />
       <Dust x={374} y={202} scale={0.45} />
-      <GiantBall x={236} y={170} />
+      <GiantBall x={236} y={171} />
       <Runner />
       <BallRider />
       <Footer />

@@ -2,6 +2,7 @@
 import { Kinako, Shiratama } from '../mascots';
 import { MapleLeaf } from '../props/autumnLeaves';
 import { Minka } from '../props/Minka';
+import { Steam } from '../props/Steam';
 import { SweetPotato, SweetPotatoHalf } from '../props/SweetPotato';
 import {
   Band,
@@ -10,6 +11,7 @@ import {
   createLine,
   createRange,
   createStroke,
+  CrescentMoon,
   Glow,
   GradientPath,
   GrassTufts,
@@ -66,7 +68,7 @@ function Countryside() {
       <Glow x={318} y={136} radius={90} radiusY={28} color="#FFD08A" opacity={1} />
       <Stars seed={3} count={22} area={{ x: 0, y: 0, width: 390, height: 48 }} />
       <Stars seed={4} count={8} area={{ x: 190, y: 48, width: 100, height: 36 }} />
-      <path d="M272 76A10 10 0 1 1 259 91A11 11 0 0 0 272 76Z" fill="#FFF2C4" />
+      <CrescentMoon x={266} y={85} scale={0.85} />
       <Hill ridge={[140, 136, 142, 138, 128]} bottom={180} colors={['#54477A', '#7A5478']} />
       <CloudBank seed={2} y={174} height={28} color="#3C405E" />
       <Band top={170} bottom={290} colors={['#5A4062', '#62384E', backgroundColor, backgroundColor]} />
@@ -141,14 +143,6 @@ function Bonfire(placement: Placement) {
       <Scatter seed={2} count={12} area={{ x: -18, y: -92, width: 40, height: 40 }} scaleRange={[0.5, 1.2]}>
         <circle r={1} fill="#FFE08A" />
       </Scatter>
-    </Place>
-  );
-}
-
-function Steam(placement: Placement) {
-  return (
-    <Place {...placement} opacity={0.85}>
-      <path d="M-3 0q-3-3 0-6t0-6M3-1q-3-3 0-6t0-7" {...createLine('#FFFFFF', 1.3)} />
     </Place>
   );
 }

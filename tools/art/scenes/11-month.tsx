@@ -2,6 +2,7 @@
 import { Kinako, Shiratama, type Outfit } from '../mascots';
 import { ArchedBridge } from '../props/ArchedBridge';
 import { MapleLeaf } from '../props/autumnLeaves';
+import { Pagoda } from '../props/Pagoda';
 import { PondKoi } from '../props/PondKoi';
 import {
   Band,
@@ -20,7 +21,6 @@ import {
   Radial,
   Scatter,
   Sky,
-  type Placement,
 } from '../scenery';
 
 export const accentColor = '#B92F2A';
@@ -38,21 +38,6 @@ const KIMONO: Outfit = {
   pattern: 'flowers',
   patternColor: '#FFE9C4',
 };
-function Pagoda(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0-60V-80M-2-66h4M-2-69h4M-1.6-72h3.2M-1.2-75h2.4" {...createLine('#A98E94', 1)} />
-      {createRange(5).map((index) => (
-        <Place key={index} y={index * -12.4} scale={1 - index * 0.07}>
-          <path d="M-9 0V-9H9V0Z" fill="#DE9C8A" />
-          <path d="M-2 0V-5H2V0Z" fill="#FBE8D2" />
-          <path d="M-20-10Q-10-10-5-15H5Q10-10 20-10Q17-7 12-7H-12Q-17-7-20-10Z" fill="#A98E94" />
-        </Place>
-      ))}
-    </Place>
-  );
-}
-
 function Distance() {
   return (
     <>
@@ -60,7 +45,7 @@ function Distance() {
       <Glow x={120} y={30} radius={140} color="#FFFFF4" opacity={0.95} />
       <Hill ridge={[112, 100, 118, 88, 98]} bottom={176} colors={['#E9D5D2', '#FFF3E6']} />
       <Hill ridge={[126, 138, 128, 112, 120]} bottom={176} colors={['#F4CDB8', '#FFEBD8']} />
-      <Pagoda x={188} y={160} scale={0.9} />
+      <Pagoda x={198} y={160} scale={0.85} roofColor="#A98E94" wallColor="#DE9C8A" windowColor="#FBE8D2" />
       <CloudBank seed={4} y={172} height={34} color="#F8D5B0" />
       {createRange(10).map((index) => (
         <Foliage
@@ -154,10 +139,10 @@ function MossyBanks() {
   return (
     <>
       <GradientPath
-        d="M104 226Q112 198 146 196T200 226ZM346 226Q348 184 396 180V250Q360 246 346 226Z"
-        colors={['#9DB86A', '#5E8E5C']}
+        d="M104 226Q112 198 146 196T200 226ZM346 226Q348 184 396 180V290H346Z"
+        colors={['#9DB86A', '#5E8E5C', backgroundColor]}
       />
-      <Place x={134} y={202}>
+      <Place x={141} y={198} scale={0.9}>
         <g fill="#C4C0B4" {...createStroke('#6E6860', 1)}>
           <path d="M-9 0Q-9-10-5-12H5Q9-10 9 0H5Q4-7 0-7T-5 0ZM-8-12V-15H8V-12ZM-5-15V-24H5V-15Z" />
           <path d="M-13-24Q-6-26-2-31H2Q6-26 13-24Q0-21-13-24ZM0-31a2.2 2.2 0 1 1 .1 0" />
@@ -181,6 +166,7 @@ function Visitors() {
         headTilt={-5}
         outfit={KIMONO}
         leftPaw={[26, 148]}
+        hidesTail
         rightPaw={[165, 156]}
         behind={<Parasol />}
         rightProp={<path d="M-1.4-26L1 20" {...createLine(OUTLINE_COLOR, 5)} />}

@@ -1,6 +1,7 @@
 // On a golden afternoon, Kinako pulls Shiratama down the ginkgo avenue in a wagon full of leaves.
 import { Kinako, Shiratama } from '../mascots';
 import { GinkgoLeaf } from '../props/autumnLeaves';
+import { Beret } from '../props/clothing';
 import { GinkgoTree } from '../props/GinkgoTree';
 import {
   Band,
@@ -12,7 +13,6 @@ import {
   GradientPath,
   GroundShadow,
   Hill,
-  KINAKO_OUTLINE,
   LightRays,
   OUTLINE_COLOR,
   Place,
@@ -171,16 +171,6 @@ function Wagon() {
   );
 }
 
-function Beret() {
-  return (
-    <g fill="#D9534F" {...KINAKO_OUTLINE}>
-      <path d="M98 22l-2-9" strokeWidth={5} />
-      <path d="M68 44C50 30 80 18 104 20C138 22 146 44 130 47Q100 38 68 44Z" />
-      <path d="M76 31Q88 25 102 26" {...createLine('#F08C80', 3)} />
-    </g>
-  );
-}
-
 function Acorn(placement: Placement) {
   return (
     <Place {...placement}>
@@ -269,9 +259,10 @@ export function Picture() {
         outfit={{ kind: 'coat', color: '#35649E', trimColor: '#F5E2B8' }}
         neckwear={{ kind: 'scarf', color: '#D9534F' }}
         bootColor="#8E5A3A"
+        hidesTail
         rightPaw={[172, 170]}
         rightProp={<WagonHandle />}
-        headwear={<Beret />}
+        headwear={<Beret color="#D9534F" />}
       />
       <Wagon />
       <Footer />

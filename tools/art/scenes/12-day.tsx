@@ -1,129 +1,124 @@
-// On the winter solstice, Kinako soaks in a yuzu bath while Shiratama sails past in a wooden pail.
+// At sunset on the winter solstice, Kinako soaks in an open-air yuzu bath as Shiratama sails past in a pail.
 import { Kinako, Shiratama, Symmetric } from '../mascots';
 import { SnowyFir } from '../props/SnowyFir';
+import { Camellia, FloatingYuzu, RubberDuck, SnowyRock, Yuzu } from '../props/yuzuBath';
 import {
   Band,
   Blur,
   Clip,
+  Cloud,
   createLine,
   createRange,
   createStroke,
+  Foliage,
   Glow,
-  GradientPath,
+  Hill,
   KINAKO_OUTLINE,
-  OUTLINE_COLOR,
   Place,
   PROP_OUTLINE,
-  Radial,
   Scatter,
   Sky,
   type Placement,
+  type Point,
 } from '../scenery';
 
 export const accentColor = '#4B4A9E';
 export const textColor = '#4E2C14';
-export const backgroundColor = '#E9C48E';
+export const backgroundColor = '#EBDDE6';
 
-const WATER_COLOR = '#8ED2C4';
-const WATER_TOP = 166;
-const WINDOW_PATH = 'M256 158A70 64 0 1 1 364 158Z';
+const WATER_COLORS = ['#5FB2AC', '#8ED2C4', '#A8E0CC'];
+const CAMELLIA_POSITIONS: readonly Point[] = [
+  [286, 62],
+  [312, 48],
+  [334, 68],
+  [356, 44],
+  [378, 62],
+  [362, 90],
+  [382, 112],
+  [384, 22],
+];
 
-function Yuzu({ hasLeaf, ...placement }: Placement & { hasLeaf?: boolean }) {
+function Valley() {
   return (
-    <Place {...placement}>
-      <path
-        d="M-10 0C-10-6-6-8-3-8Q0-10 3-8C6-8 10-6 10 0S5 8.6 0 8.6S-10 6-10 0Z"
-        fill="#FFD83E"
-        {...createStroke('#9A6414', 1.1)}
+    <>
+      <Sky colors={['#D9B8DE', '#FBC9B4', '#FFE0A8', '#FFF0C4']} bottom={160} />
+      <Glow x={214} y={104} radius={120} radiusY={80} color="#FFFBE0" opacity={1} />
+      <circle cx={214} cy={104} r={17} fill="#FFFEF4" />
+      <Cloud x={60} y={44} scale={0.9} color="#FFE6DC" shadeColor="#FFD0B4" opacity={0.8} />
+      <Cloud x={236} y={72} scale={0.6} color="#FFF2E0" shadeColor="#FFD8B0" />
+      <Hill ridge={[122, 108, 126, 112, 96, 104]} bottom={170} colors={['#FFF6F0', '#E2C2D6', '#E9CCD4']} />
+      {createRange(22).map((index) => (
+        <SnowyFir
+          key={index}
+          x={index * 18.5}
+          y={164}
+          scale={0.36 + ((index * 5) % 3) * 0.08}
+          color="#D2B2CC"
+          snowColor="#F8E6E8"
+        />
+      ))}
+      <Hill ridge={[160, 158, 160, 156]} bottom={290} colors={['#FFFAF6', backgroundColor]} />
+    </>
+  );
+}
+
+function BambooScreen() {
+  return (
+    <>
+      {createRange(17).map((index) => (
+        <rect
+          key={index}
+          x={272 + index * 7}
+          y={120}
+          width={7}
+          height={48}
+          rx={2}
+          fill={index % 2 === 0 ? '#DDB478' : '#D0A468'}
+        />
+      ))}
+      <path d="M270 132H392M270 154H392" {...createLine('#A87848', 3)} />
+      <path d="M270 119H392" {...createLine('#FFFAF6', 6)} />
+    </>
+  );
+}
+
+function CamelliaTree() {
+  return (
+    <>
+      <Foliage
+        seed={4}
+        x={378}
+        y={80}
+        width={84}
+        height={84}
+        colors={['#8CBC9C', '#A8D0AC', '#F4F6EE']}
+        clumpRadius={5.5}
       />
-      <path d="M8.6-2C9 6 0 9-6 5.6C2 6 7 3 8.6-2Z" fill="#F2B622" />
-      <path d="M-7-1Q-6.6-4-4-5" {...createLine('#FFF6C0', 1.5)} />
-      <path d="M2-2h.01M5-3h.01M4 1h.01M-1 2h.01" {...createLine('#D99A1A', 0.9)} />
-      <circle cy={-7.4} r={1.3} fill="#4F8A48" />
-      {hasLeaf && <path d="M0-8Q3-16 12-13Q8-6 0-8Z" fill="#5EA45A" {...createStroke('#3A6A3C', 0.9)} />}
-    </Place>
-  );
-}
-
-function FloatingYuzu({ hasLeaf, rotation, ...placement }: Placement & { hasLeaf?: boolean }) {
-  return (
-    <Place {...placement}>
-      <ellipse cy={4} rx={15} ry={4} fill="#FFE98A55" {...createStroke('#E9FAF2', 0.9)} />
-      <Clip d="M-16-20H16V1Q0 10-16 1Z">
-        <Yuzu hasLeaf={hasLeaf} rotation={rotation} />
-      </Clip>
-    </Place>
-  );
-}
-
-function CamelliaBranch() {
-  return (
-    <>
-      <path d="M386 112Q358 94 326 80M362 98L356 76" {...createLine('#3A3450', 1.8)} />
-      {[
-        [328, 81],
-        [354, 78],
-        [366, 103],
-      ].map(([x, y]) => (
-        <Place key={x} x={x} y={y}>
-          <path d="M0 0Q-6 10-16 6Q-10-3 0 0ZM0 0Q4 12 14 10Q12 0 0 0Z" fill="#3F8A66" />
-          <Radial count={5}>
-            <circle cy={-3.8} r={4} fill="#E5484E" />
-          </Radial>
-          <circle r={2.4} fill="#FFD83E" />
-          <path d="M-7-5Q0-13 7-5Q0-7-7-5Z" fill="#FFFFFF" {...createStroke('#FFFFFF', 1.4)} />
-        </Place>
+      <path d="M396 124Q366 80 288 63M352 87L313 50M374 102L357 46M392 116L384 24" {...createLine('#9A7468', 2.4)} />
+      {CAMELLIA_POSITIONS.map(([x, y], index) => (
+        <Camellia key={x} x={x} y={y} scale={index % 3 === 0 ? 0.9 : 1.1} mirrored={index % 2 === 0} />
       ))}
     </>
   );
 }
 
-function GardenWindow() {
+function Pool() {
   return (
     <>
-      <Clip d={WINDOW_PATH}>
-        <Band top={50} bottom={160} colors={['#3F4E94', '#7A76B8', '#E3A8B4']} />
-        <GradientPath d="M236 128Q270 108 320 128T384 126V160H236Z" colors={['#C9CCEC', '#EEF0FC']} />
-        <SnowyFir x={366} y={152} scale={0.7} color="#4A5E8E" snowColor="#F2F4FF" />
-        <SnowyFir x={250} y={132} scale={0.55} color="#6E7AB0" snowColor="#F2F4FF" />
-        <Scatter seed={3} count={44} area={{ x: 240, y: 56, width: 144, height: 80 }} scaleRange={[0.6, 1.3]}>
-          <circle r={1.2} fill="#FFFFFF" />
-        </Scatter>
-        <CamelliaBranch />
-      </Clip>
-      <path d={WINDOW_PATH} {...createLine('#8E5A30', 4.4)} />
-    </>
-  );
-}
-
-function WallLamp(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <Glow radius={90} color="#FFFBE0" opacity={0.95} />
-      <rect x={-10} y={-14} width={20} height={28} rx={2} fill="#FFFBE6" {...createStroke('#A8703E', 1.8)} />
-      <Glow radius={12} color="#FFD25E" opacity={0.9} />
-      <path d="M-10-7H10M-10 7H10M-5-14V14M5-14V14" {...createLine('#C9955A', 0.7)} />
-      <path d="M-13-15H13" {...createLine('#8E5A30', 2.6)} />
-    </Place>
-  );
-}
-
-function Bathroom() {
-  return (
-    <>
-      <Sky colors={['#EFCB94', '#F8DEB0', '#E9BC80']} />
-      {createRange(15).map((index) => (
-        <path key={index} d={`M${index * 28 + 6} 0V166`} stroke="#C98E52" strokeWidth={1} opacity={0.25} />
-      ))}
-      <Band top={0} bottom={50} colors={['#DDA664', '#DDA66400']} />
-      <WallLamp x={211} y={96} />
-      <GardenWindow />
-      <Band top={158} bottom={WATER_TOP} colors={['#FBE6BC', '#F0CC94', '#C9955A']} />
-      <Band top={WATER_TOP} bottom={206} colors={['#5FB2AC', WATER_COLOR, '#A8E0CC']} />
-      <Glow x={209} y={180} radius={70} radiusY={12} color="#FFF6C8" opacity={0.7} />
-      <Scatter seed={6} count={30} area={{ x: 0, y: 170, width: 390, height: 32 }} scaleRange={[0.5, 1.2]}>
+      <Band top={170} bottom={226} colors={WATER_COLORS} />
+      <Glow x={214} y={182} radius={80} radiusY={14} color="#FFF0B8" opacity={0.8} />
+      <Scatter seed={6} count={30} area={{ x: 0, y: 178, width: 390, height: 32 }} scaleRange={[0.5, 1.2]}>
         <ellipse rx={9} ry={0.6} fill="#FFFFFF" opacity={0.6} />
       </Scatter>
+      {createRange(14).map((index) => (
+        <SnowyRock
+          key={index}
+          x={index * 29}
+          y={174}
+          scale={index % 3 === 0 ? 0.76 : 0.62}
+          mirrored={index % 2 === 0}
+        />
+      ))}
     </>
   );
 }
@@ -131,10 +126,10 @@ function Bathroom() {
 function Spout() {
   return (
     <>
-      <path d="M374 156Q364 158 364 180" {...createLine('#D9F6EE', 4)} />
-      <ellipse cx={364} cy={181} rx={11} ry={2.8} {...createLine('#FFFFFF', 1.2)} />
-      <path d="M396 144L372 150L370 158L396 153Z" fill="#8EB862" {...PROP_OUTLINE} />
-      <path d="M385 147l1 8" {...createLine('#4F7A3C', 1.2)} />
+      <path d="M372 152Q362 156 362 184" {...createLine('#D9F6EE', 4)} />
+      <ellipse cx={362} cy={185} rx={11} ry={2.8} {...createLine('#FFFFFF', 1.2)} />
+      <path d="M396 140L370 146L368 154L396 149Z" fill="#8EB862" {...PROP_OUTLINE} />
+      <path d="M383 143l1 8" {...createLine('#4F7A3C', 1.2)} />
     </>
   );
 }
@@ -149,26 +144,36 @@ function HeadTowel() {
   );
 }
 
+/** The clip's lower edge is the waterline. */
 function Bather() {
   return (
-    <Kinako
-      x={300}
-      y={200}
-      scale={0.7}
-      pose="peeking"
-      expression="sleepy"
-      headTilt={-5}
-      neckwear="none"
-      headwear={
-        <>
-          <HeadTowel />
-          <Yuzu x={100} y={9} scale={1.7} hasLeaf />
-          <Symmetric>
-            <Glow x={55} y={104} radius={19} radiusY={13} color="#F77E7A" />
-          </Symmetric>
-        </>
-      }
-    />
+    <>
+      <ellipse cx={298} cy={198} rx={58} ry={9.5} {...createLine('#E9FAF2', 0.9)} />
+      <ellipse cx={298} cy={197} rx={44} ry={7} fill="#C4EEDC" {...createStroke('#FFFFFF', 1.3)} />
+      <Clip d="M230 60H366V194H331Q298 206 265 194H230Z">
+        <Kinako
+          x={298}
+          y={210}
+          scale={0.62}
+          expression="happy"
+          headTilt={-6}
+          neckwear="none"
+          hidesTail
+          held={<Yuzu x={100} y={153} scale={2.1} />}
+          leftPaw={[73, 155]}
+          rightPaw={[127, 155]}
+          headwear={
+            <>
+              <HeadTowel />
+              <Symmetric>
+                <Glow x={55} y={104} radius={19} radiusY={13} color="#F77E7A" />
+              </Symmetric>
+            </>
+          }
+        />
+      </Clip>
+      <path d="M264 194Q298 206 332 194" {...createLine('#FFFFFF', 1.8)} />
+    </>
   );
 }
 
@@ -194,61 +199,47 @@ function Sailor(placement: Placement) {
   );
 }
 
-function TubRim() {
+function Mist() {
   return (
-    <>
-      <Band top={202} bottom={290} colors={['#DDAE70', backgroundColor]} />
-      <rect x={-2} y={200} width={394} height={9} fill="#FBE6BC" {...createStroke('#B98450', 1)} />
-      <path d="M20 204H110M140 205H230M340 204H386" {...createLine('#E9C48E', 0.8)} />
-    </>
-  );
-}
-
-function Steam() {
-  return (
-    <Blur radius={2.4}>
-      <g {...createLine('#FFFFFF', 7)} opacity={0.7}>
-        <path d="M150 168C138 154 160 146 150 130S152 112 156 106M180 164C170 152 188 144 180 128" />
-        <path d="M30 166C20 154 40 148 32 136M96 166C86 154 106 148 98 136" />
+    <Blur radius={2.6}>
+      <g {...createLine('#FFFFFF', 7)} opacity={0.65}>
+        <path d="M166 182C154 168 176 160 166 144M246 180C236 166 256 158 246 140S248 126 250 122" />
+        <path d="M8 180C-2 168 18 162 10 150M346 178C338 166 354 158 348 144" />
       </g>
     </Blur>
-  );
-}
-
-function RubberDuck(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <ellipse rx={22} ry={4.6} {...createLine('#E9FAF2', 0.9)} />
-      <g {...PROP_OUTLINE}>
-        <path d="M-13-10Q0-15 9-11L17-16Q19 1 4 1H-6Q-18 0-13-10Z" fill="#FFFBF0" />
-        <path d="M-13-21L-21-19Q-19-14-12-16Z" fill="#F58A3C" />
-        <circle cx={-7} cy={-19} r={8} fill="#FFFBF0" />
-        <path d="M-1-7Q4-1 10-7" fill="none" />
-      </g>
-      <circle cx={-9.5} cy={-20.5} r={1.3} fill={OUTLINE_COLOR} />
-    </Place>
   );
 }
 
 function Footer() {
   return (
     <>
-      <Band top={772} bottom={844} colors={['#5FB2AC', WATER_COLOR, '#A8E0CC']} />
-      <Band top={764} bottom={774} colors={['#FBE6BC', '#F0CC94', '#C9955A']} />
-      <Scatter seed={2} count={40} area={{ x: 0, y: 778, width: 390, height: 64 }} scaleRange={[0.5, 1.2]}>
+      <Band top={782} bottom={844} colors={WATER_COLORS} />
+      {createRange(13).map((index) => (
+        <SnowyRock
+          key={index}
+          x={index * 33}
+          y={789}
+          scale={index % 3 === 1 ? 0.86 : 0.72}
+          mirrored={index % 2 === 0}
+        />
+      ))}
+      {[48, 182, 280].map((x) => (
+        <Camellia key={x} x={x} y={782} scale={0.8} />
+      ))}
+      <Scatter seed={2} count={40} area={{ x: 0, y: 794, width: 390, height: 48 }} scaleRange={[0.5, 1.2]}>
         <ellipse rx={10} ry={0.7} fill="#FFFFFF" opacity={0.5} />
       </Scatter>
       {[24, 56, 92, 184, 218, 254, 290].map((x, index) => (
         <FloatingYuzu
           key={x}
           x={x}
-          y={index % 2 === 0 ? 796 : 812}
+          y={index % 2 === 0 ? 803 : 817}
           scale={index % 2 === 0 ? 1.15 : 1.35}
           rotation={((index * 23) % 50) - 25}
           hasLeaf={index % 3 === 0}
         />
       ))}
-      <RubberDuck x={140} y={813} scale={1.1} />
+      <RubberDuck x={140} y={819} scale={1.1} />
     </>
   );
 }
@@ -256,18 +247,23 @@ function Footer() {
 export function Picture() {
   return (
     <>
-      <Bathroom />
-      <Glow x={110} y={164} radius={130} radiusY={22} color="#FFFFFF" opacity={0.6} />
-      <Steam />
+      <Valley />
+      <BambooScreen />
+      <CamelliaTree />
+      <Scatter seed={3} count={30} area={{ x: 186, y: 50, width: 200, height: 100 }} scaleRange={[0.6, 1.3]}>
+        <circle r={1.3} fill="#FFFFFF" />
+      </Scatter>
+      <Pool />
+      <Mist />
       <Spout />
-      <FloatingYuzu x={153} y={173} scale={0.75} />
-      <FloatingYuzu x={126} y={184} scale={0.9} rotation={-14} hasLeaf />
-      <FloatingYuzu x={157} y={192} scale={1.05} rotation={16} />
-      <FloatingYuzu x={6} y={186} scale={0.9} />
-      <Sailor x={208} y={194} />
-      <FloatingYuzu x={368} y={193} rotation={12} hasLeaf />
-      <TubRim />
+      <FloatingYuzu x={146} y={184} scale={0.8} rotation={-14} hasLeaf />
+      <FloatingYuzu x={158} y={201} rotation={16} />
+      <Sailor x={210} y={202} />
       <Bather />
+      <FloatingYuzu x={366} y={201} rotation={12} hasLeaf />
+      <Band top={222} bottom={290} colors={['#FFFAF6', backgroundColor]} />
+      <SnowyRock y={226} />
+      <SnowyRock x={394} y={226} mirrored />
       <Footer />
     </>
   );

@@ -1,5 +1,6 @@
-// On the morning after a snowfall, Kinako gives the snowman its arm while Shiratama pats a snow twin.
+// On the morning after a snowfall, Kinako gives the snowman an arm and Shiratama brings its nose.
 import { Kinako, Shiratama } from '../mascots';
+import { Kamakura, MittenTwig, Nandina, Sled, SNOW_SHADOW_COLOR, Snowball, SnowBird, Snowman } from '../props/snowPlay';
 import { SnowyFir } from '../props/SnowyFir';
 import {
   Clip,
@@ -7,7 +8,6 @@ import {
   createLine,
   createRange,
   createStroke,
-  EYE_COLOR,
   Glow,
   GradientPath,
   GroundShadow,
@@ -16,7 +16,6 @@ import {
   LightRays,
   OUTLINE_COLOR,
   Place,
-  PROP_OUTLINE,
   Scatter,
   SHIRATAMA_OUTLINE,
   Sky,
@@ -28,28 +27,18 @@ export const accentColor = '#17708F';
 export const textColor = '#1B3D5E';
 export const backgroundColor = '#C8DEF6';
 
-const SNOW_SHADE = '#CFE0F6';
-const SHADOW_COLOR = '#5A82C4';
-const SNOW_OUTLINE = createStroke('#6682B0', 1.4);
 const RED = '#E04A48';
 
-function Mountains() {
-  const ridge = 'M-4 152L40 138L76 146L120 134L164 134L214 84L244 104L292 62L330 92L356 76L396 104V180H-4Z';
+function Peak({ opacity, ...placement }: Placement & { opacity?: number }) {
+  const outline = 'M-110 0Q-60-22-34-52L-22-58L-4-82Q0-86 4-82L26-56L36-54Q64-20 110 0Z';
   return (
-    <>
-      <GradientPath d={ridge} colors={['#7E9EDC', '#9DB6E6', '#D2DDF4']} />
-      <Clip d={ridge}>
-        <path
-          d="M170 50H400V116L376 106L364 118L346 104L328 120L312 100L296 114L280 98L262 122L246 112L232 126L216 108L202 124L196 112L170 122Z"
-          fill="#FFF8F6"
-        />
-        <path
-          d="M214 84L244 104L262 150L226 124L230 110L216 100ZM292 62L330 92L344 146L306 108L310 94L294 82ZM356 76L396 104V150L366 112L368 98Z"
-          fill="#4F82DC"
-          opacity={0.4}
-        />
+    <Place {...placement} opacity={opacity}>
+      <GradientPath d={outline} colors={['#7E9EDC', '#A4BAE8', '#DADFF4']} />
+      <Clip d={outline}>
+        <path d="M-60-90H60V-34L40-42L30-32L18-48L6-34L-6-52L-20-38L-28-46L-50-30Z" fill="#FFF8F6" />
+        <path d="M0-86L8-62L2-50L20-28L16 0H112V-86Z" fill="#4F72CC" opacity={0.22} />
       </Clip>
-    </>
+    </Place>
   );
 }
 
@@ -59,8 +48,11 @@ function Snowfield() {
       <Sky colors={['#8EC6F2', '#B4D6F6', '#EEDDF0', '#FFD9C8']} bottom={170} />
       <Glow x={110} y={20} radius={140} color="#FFF8F4" opacity={0.95} />
       <Cloud x={362} y={60} scale={0.8} />
-      <Cloud x={214} y={72} scale={0.6} />
-      <Mountains />
+      <Cloud x={226} y={68} scale={0.6} />
+      <Peak x={40} y={172} scale={0.5} opacity={0.4} />
+      <Peak x={136} y={172} scale={0.6} opacity={0.5} />
+      <Peak x={366} y={172} scale={1.1} opacity={0.8} />
+      <Peak x={290} y={172} scale={1.35} />
       {createRange(24).map((index) => (
         <SnowyFir
           key={index}
@@ -86,72 +78,6 @@ function Snowfield() {
   );
 }
 
-function Snowball({ x = 0, y, radiusX, radiusY }: { x?: number; y: number; radiusX: number; radiusY: number }) {
-  const d = `M${x - radiusX} ${y}a${radiusX} ${radiusY} 0 1 1 ${2 * radiusX} 0a${radiusX} ${radiusY} 0 1 1 ${-2 * radiusX} 0Z`;
-  return (
-    <>
-      <path d={d} fill={SNOW_SHADE} />
-      <Clip d={d}>
-        <ellipse cx={x - radiusX * 0.18} cy={y - radiusY * 0.18} rx={radiusX} ry={radiusY} fill="#FFFFFF" />
-      </Clip>
-      <path d={d} fill="none" {...SNOW_OUTLINE} />
-    </>
-  );
-}
-
-function MittenTwig(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0 6V-20M0-8L5-13" {...createLine('#7A5440', 2.2)} />
-      <path d="M-4-20V-24C-10-26-8-31-4.6-28C-6-37 6-37 5-28L4-20Z" fill={RED} {...PROP_OUTLINE} />
-      <rect x={-5} y={-21} width={10} height={3.6} rx={1.5} fill="#FFFFFF" {...PROP_OUTLINE} />
-    </Place>
-  );
-}
-
-/** Two snowballs with a bucket and charcoal eyebrows, as a Japanese yukidaruma has. */
-function Snowman(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <GroundShadow x={10} y={-1} width={84} color={SHADOW_COLOR} />
-      <MittenTwig x={-24} y={-46} rotation={-38} />
-      <Snowball y={-28} radiusX={33} radiusY={29} />
-      <Snowball y={-70} radiusX={25} radiusY={22} />
-      <g fill="#F2B63C" {...PROP_OUTLINE}>
-        <path d="M-16-50L-19-28L-9-27L-7-47Z" />
-        <path d="M-20-56Q0-46 20-56Q24-52 21-48Q0-38-21-48Q-24-52-20-56Z" />
-      </g>
-      <path d="M-9-71h.01M9-71h.01M3-31h.01M3-18h.01" {...createLine(EYE_COLOR, 5)} />
-      <path d="M-13-78L-6-79.5M13-78L6-79.5M-5-61Q0-57 5-61" {...createLine(EYE_COLOR, 2)} />
-      <path d="M-17-64h3M14-64h3" {...createLine('#FAC4C0', 4.4)} />
-      <circle cy={-66} r={2.8} fill="#F5902E" {...createStroke(OUTLINE_COLOR, 0.9)} />
-      <Place x={-4} y={-88} rotation={-12}>
-        <path d="M-15 0L-11-20H11L15 0Z" fill="#3E9CC4" {...PROP_OUTLINE} />
-        <path d="M-8-16L-10-5" {...createLine('#A4DEF2', 2)} />
-        <rect x={-17} y={-2} width={34} height={4} rx={2} fill="#7CC6E4" {...PROP_OUTLINE} />
-        <path d="M-15-3C-26-2-27 10-20 10" {...createLine(OUTLINE_COLOR, 1.1)} />
-      </Place>
-    </Place>
-  );
-}
-
-function SnowBird(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <GroundShadow x={4} y={0} width={42} color={SHADOW_COLOR} />
-      <path d="M-12-8L-29-22" {...createLine('#7A5440', 2.6)} />
-      <Snowball y={-16} radiusX={17} radiusY={16.5} />
-      <path
-        d="M-16-20Q-23-14-19-6Q-12-11-16-20ZM16-20Q23-14 19-6Q12-11 16-20Z"
-        fill="#4F9468"
-        {...createStroke('#2F6A4A', 0.8)}
-      />
-      <path d="M-6-19h.01M6-19h.01" {...createLine(EYE_COLOR, 3.2)} />
-      <path d="M-1.8-16.5H1.8L0-13.5Z" fill={EYE_COLOR} />
-    </Place>
-  );
-}
-
 function Earmuffs() {
   return (
     <>
@@ -173,26 +99,36 @@ function BobbleHat() {
   );
 }
 
+function Carrot() {
+  return (
+    <Place rotation={-6}>
+      <path d="M0-52L-16-78L-4-72L0-86L5-72L16-78Z" fill="#5EAA72" {...createStroke(OUTLINE_COLOR, 4)} />
+      <path d="M-14-48Q0-62 14-48L4 12H-4Z" fill="#F5902E" {...SHIRATAMA_OUTLINE} />
+      <path d="M-10-38h8M9-26h-7" {...createLine('#C9661A', 3)} />
+    </Place>
+  );
+}
+
 function Builders() {
   return (
     <>
-      <Snowman x={257} y={202} scale={0.97} />
-      <SnowBird x={150} y={206} scale={0.85} />
-      <GroundShadow x={205} y={206} width={36} color={SHADOW_COLOR} />
+      <Kamakura x={159} y={194} scale={0.8} />
+      <Snowman x={264} y={203} scale={0.97} />
+      <GroundShadow x={212} y={206} width={44} color={SNOW_SHADOW_COLOR} />
+      <Snowball x={208} y={189} radiusX={19} radiusY={17} />
       <Shiratama
-        x={204}
-        y={201}
-        scale={0.32}
-        pose="hopping"
-        wings="down"
-        leftWing="spread"
-        gaze="left"
-        expression="eating"
+        x={208}
+        y={174}
+        scale={0.3}
+        mirrored
+        expression="happy"
+        leftWing="up"
+        leftProp={<Carrot />}
         headwear={<Earmuffs />}
       />
-      <GroundShadow x={338} y={204} width={76} color={SHADOW_COLOR} />
+      <GroundShadow x={341} y={204} width={76} color={SNOW_SHADOW_COLOR} />
       <Kinako
-        x={339}
+        x={342}
         y={205}
         scale={0.54}
         pose="walking"
@@ -203,43 +139,11 @@ function Builders() {
         neckwear={{ kind: 'scarf', color: RED }}
         bootColor="#F2B63C"
         headwear={<BobbleHat />}
+        rightPaw={[124, 168]}
         leftPaw={[22, 152]}
         leftProp={<MittenTwig x={-8} y={-2} scale={1.9} rotation={-8} />}
       />
     </>
-  );
-}
-
-/** A yuki-usagi, with nandina leaves for ears and a berry for an eye. */
-function SnowRabbit(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <GroundShadow x={2} y={0} width={52} color={SHADOW_COLOR} />
-      <path d="M-21-3C-20-26 19-28 20-4Q20 0 0 0T-21-3Z" fill="#FFFFFF" {...SNOW_OUTLINE} />
-      <path
-        d="M-8-17Q-8-28 2-32Q1-21-8-17ZM-5-15Q1-25 13-24Q6-14-5-15Z"
-        fill="#4F9E68"
-        {...createStroke('#2F6A4A', 0.8)}
-      />
-      <path d="M-14-2Q8 0 17-11Q20-2 14-1.4Q0 0-14-2Z" fill={SNOW_SHADE} />
-      <circle cx={20} cy={-5} r={3.6} fill="#FFFFFF" {...SNOW_OUTLINE} />
-      <circle cx={-12} cy={-10} r={2.3} fill={RED} />
-    </Place>
-  );
-}
-
-function Nandina(placement: Placement) {
-  return (
-    <Place {...placement}>
-      <path d="M0 0Q-2-18 2-34" {...createLine('#7A5440', 1.4)} />
-      {[-78, -58, 60, 80].map((rotation) => (
-        <Place key={rotation} y={-6 - (80 - Math.abs(rotation)) / 3} rotation={rotation}>
-          <path d="M0 0Q-6-9 0-21Q6-9 0 0Z" fill={rotation > 0 ? '#3F8A5C' : '#5EAA72'} />
-        </Place>
-      ))}
-      <path d="M-3-32h.01M3-33h.01M8-30h.01M0-27h.01M5-26h.01M2-21.5h.01M-5-26h.01" {...createLine(RED, 4.8)} />
-      <path d="M-6-34Q1-43 10-33Q2-35-6-34Z" fill="#FFFFFF" {...createStroke('#FFFFFF', 1.5)} />
-    </Place>
   );
 }
 
@@ -248,13 +152,15 @@ function Footer() {
     <>
       <Hill ridge={[780, 772, 782, 774]} bottom={820} colors={['#9CC0EC', '#BCD6F4']} />
       <Hill ridge={[810, 804, 809, 803]} bottom={844} colors={['#FFFFFF', '#DCE9F9']} />
-      {[18, 152, 296].map((x) => (
-        <Nandina key={x} x={x} y={816} mirrored={x === 152} />
+      {[110, 190, 382].map((x) => (
+        <SnowyFir key={x} x={x} y={808} scale={0.55} color="#6AA6AC" />
       ))}
-      <SnowRabbit x={62} y={817} mirrored />
-      <SnowRabbit x={112} y={819} scale={0.72} />
-      <SnowRabbit x={198} y={818} scale={1.1} />
-      <SnowRabbit x={254} y={820} scale={0.66} />
+      <Nandina x={18} y={818} />
+      <Sled x={72} y={820} />
+      <Kamakura x={150} y={819} scale={1.1} />
+      <SnowBird x={220} y={821} scale={0.9} />
+      <SnowBird x={260} y={822} scale={0.7} />
+      <SnowBird x={292} y={822} scale={0.52} />
     </>
   );
 }
