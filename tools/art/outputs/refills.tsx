@@ -1,13 +1,17 @@
 import { CANVAS, HEADER_AREA, PIXELS_PER_POINT, THUMBNAIL_AREA } from '../canvas';
 import { writePreview, writeProjectFile } from '../pipeline/files';
-import { measureAccentContrast, measureColors, measureTitleContrast, type RefillColors } from '../pipeline/measure';
+import {
+  measureAccentContrast,
+  measureColors,
+  measureTitleContrast,
+  MIN_CONTRAST,
+  type RefillColors,
+} from '../pipeline/measure';
 import type { Output } from '../pipeline/output';
 import { renderPreview } from '../pipeline/preview';
 import { cropImage, encodeWebp, joinImages, renderPng } from '../pipeline/raster';
 import { listSceneNames, loadScene, Refill } from '../pipeline/scenes';
 
-const SCENE_COUNT = 36;
-const MIN_CONTRAST = 4.5;
 const MAX_FILE_KILOBYTES = 220;
 const THUMBNAIL_WIDTH = 360;
 const SHEET = { columnCount: 3, rowCount: 4, tileWidth: 585, tileHeight: 318, gap: 12 };
@@ -58,20 +62,15 @@ export const refills: Output = {
   },
 
   async renderAll() {
-    const names = listSceneNames();
     const colorTable: Record<string, RefillColors> = {};
     const monthImages: Buffer[] = [];
-    for (const name of names) {
+    for (const name of listSceneNames()) {
       const { png, colors } = await writeRefill(name);
       colorTable[name] = colors;
       if (name.endsWith('-month')) {
         monthImages.push(png);
         await writeThumbnail(name.slice(0, 2), png);
       }
-    }
-    if (names.length < SCENE_COUNT) {
-      console.warn(`Found ${names.length} of ${SCENE_COUNT} scenes; colors.json and months.webp were not written`);
-      return;
     }
     await writeProjectFile('assets/refills/colors.json', `${JSON.stringify(colorTable, null, 2)}\n`);
     await writeContactSheet(monthImages);
