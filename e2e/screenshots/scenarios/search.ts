@@ -54,12 +54,23 @@ function createScenario(name: string, hasQuery: boolean, overrides: Partial<Prev
   };
 }
 
+const incompleteScenario: Scenario = {
+  name: 'search-incomplete',
+  getOptions(language) {
+    const unparsableEvent = { ...createAllDayEvent('Unparsable', '2027-04-14'), allDay: false, startDate: 'invalid' };
+    const events = [...createResultEvents(language), unparsableEvent];
+    return { fixture: { ...createSampleFixture('2027-04-14', language), events } };
+  },
+  reachState: (page, language) => searchFor(page, TEXTS[language].query),
+};
+
 export const scenarios: Scenario[] = [
   createScenario('results', true),
   createScenario('prompt', false),
   createScenario('no-result', true, { events: [] }),
   createScenario('loading', true, { readDelayMs: 600_000 }),
   createScenario('read-error', true, { shouldFailReads: true }),
+  incompleteScenario,
   createScenario('no-calendar', false, { calendars: [], events: [] }),
   createScenario('no-access', false, { permission: 'denied' }),
 ];

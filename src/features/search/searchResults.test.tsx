@@ -100,7 +100,7 @@ test('the clear button returns to the prompt', async () => {
   await renderApp({ events: [createAllDayEvent('Yoga', '2027-04-20')] });
   await searchFor('yoga');
   await pressButton('Clear search');
-  expect(screen.getByText('Find an event by its title, location or notes.')).toBeOnTheScreen();
+  expect(screen.getByText('Search by title, location or notes.')).toBeOnTheScreen();
 });
 
 test('text that is being composed is not written back to the input', async () => {

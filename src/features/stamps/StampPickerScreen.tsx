@@ -52,7 +52,7 @@ export function StampPickerScreen({ route }: StaticScreenProps<{ day: Day }>) {
       <ChosenStamps day={day} stampIds={stampIds} onRemove={saveToggle} />
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
         <View style={styles.note}>
-          <Icon name="smartphone" size={14} />
+          <Icon name="info" size={14} />
           <AppText variant="caption" color="mutedText" style={styles.noteText}>
             {t('stamps.storageNote')}
           </AppText>

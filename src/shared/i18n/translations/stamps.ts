@@ -12,7 +12,7 @@ const ja: typeof en = {
   title: 'スタンプ',
   hint: '1日に{{maxCount}}つまで貼れます。',
   fullHint: '{{maxCount}}つ貼りました。タップではがせます。',
-  limitReached: 'スタンプは1日{{maxCount}}つまでです。どれかをはがしてから選んでください。',
+  limitReached: 'スタンプは1日{{maxCount}}つまでです。\nどれかをはがしてから選んでください。',
   remove: '「{{name}}」をはがす',
   saveFailed: '変更を保存できませんでした。もう一度お試しください。',
   storageNote: 'スタンプはこの端末にだけ保存されます。',
