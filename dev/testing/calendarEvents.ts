@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/dates/day';
-import type { CalendarEvent, Schedule } from '@/domain/events/calendarEvent';
+import type { CalendarEvent, Schedule, TimedSchedule } from '@/domain/events/calendarEvent';
 
 /** Builds an occurrence as the store returns it, for tests of the domain. The title is also the id. */
 export function buildEvent(title: string, schedule: Schedule, overrides: Partial<CalendarEvent> = {}): CalendarEvent {
@@ -12,6 +12,11 @@ export function buildEvent(title: string, schedule: Schedule, overrides: Partial
 /** `start` and `end` are local times such as `2027-04-14T10:00`. */
 export function buildTimedEvent(title: string, start: string, end: string): CalendarEvent {
   return buildEvent(title, { allDay: false, startDate: Date.parse(start), endDate: Date.parse(end) });
+}
+
+/** `start` and `end` are local times, or ISO instants. */
+export function parseSchedule(start: string, end: string): TimedSchedule {
+  return { allDay: false, startDate: Date.parse(start), endDate: Date.parse(end) };
 }
 
 export function buildAllDayEvent(

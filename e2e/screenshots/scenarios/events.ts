@@ -1,9 +1,7 @@
-import type { Page } from 'playwright-core';
-
 import type { FixtureEvent, PreviewFixture } from '@dev/calendar/fixture';
 import { createSampleFixture } from '@dev/sample/createSampleFixture';
 
-import { findByTestId } from '../../support/preview';
+import { clickTestIds } from '../../support/clickTestIds';
 import type { Scenario } from '../Scenario';
 
 const EVENT_ID = 'today-1';
@@ -25,15 +23,11 @@ function createFixture(language: 'ja' | 'en', { event, fixture }: Variation): Pr
   return { ...sample, events, ...fixture };
 }
 
-async function clickInOrder(page: Page, testIds: string[]) {
-  for (const testId of testIds) await findByTestId(page, testId).click();
-}
-
 /** Without `variation` the scenario runs on the sample data. */
 const createScenario = (name: string, testIds: string[], variation?: Variation): Scenario => ({
   name,
   getOptions: (language) => (variation ? { fixture: createFixture(language, variation) } : {}),
-  reachState: (page) => clickInOrder(page, testIds),
+  reachState: (page) => clickTestIds(page, testIds),
 });
 
 const FAILING_WRITES: Variation = { fixture: { shouldFailWrites: true } };

@@ -3,9 +3,9 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 /** Counts characters as a reader does, so a flag or a family emoji is one. It stops reading at the limit. */
 export function exceedsCharacterCount(text: string, maxCount: number): boolean {
   if (text.length <= maxCount) return false;
-  let count = 0;
-  for (const _grapheme of splitGraphemes(text)) if (++count > maxCount) return true;
-  return false;
+  const graphemes = splitGraphemes(text);
+  for (let count = 0; count <= maxCount; count++) if (graphemes.next().done) return false;
+  return true;
 }
 
 function splitLine(line: string, maxLength: number): string[] {

@@ -41,7 +41,7 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ event: Calendar
   const details = detailsState.status === 'loaded' ? detailsState.details : null;
   const event = details?.event ?? route.params.event;
   const calendar = calendars.find(({ id }) => id === event.calendarId);
-  const isReadOnly = calendar?.allowsModifications === false;
+  const isReadOnly = calendar?.allowsModifications === false || details?.editSupport.thisEvent === 'notApplicable';
   const copyCalendar = getDefaultCalendar(calendars, isReadOnly ? defaultCalendarId : event.calendarId);
   const closeSheet = () => setSheet(null);
 

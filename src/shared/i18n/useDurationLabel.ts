@@ -9,5 +9,6 @@ export function useDurationLabel(): (minuteCount: number) => string {
   return (minuteCount) =>
     splitDuration(minuteCount)
       .map(({ unit, amount }) => t(`detail.duration.${unit}.${amount === 1 ? 'one' : 'many'}`, { amount }))
-      .join(t('detail.duration.separator'));
+      .reduce((larger, smaller) => t('detail.duration.pair', { larger, smaller }), '')
+      .trim();
 }

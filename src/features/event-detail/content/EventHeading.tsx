@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayAlmanac } from '@/domain/almanac/dayAlmanac';
+import { MAX_TITLE_LENGTH } from '@/domain/editing/validation';
 import { getScheduleRange, type CalendarEvent } from '@/domain/events/calendarEvent';
 import { createIndexedEvent } from '@/domain/events/eventIndex';
-import { MAX_TITLE_LENGTH } from '@/domain/editing/validation';
 import { exceedsCharacterCount } from '@/domain/text/characters';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -26,7 +26,7 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
   const { colors } = useTheme();
   const { formatEventTitle, formatHoliday, formatRokuyo } = useFormatter();
   const { stripe } = useCalendarColors()(event.calendarId);
-  const { dateText, timeText } = useScheduleText(event.schedule);
+  const { dateText, timeText, durationText } = useScheduleText(event.schedule);
   const { holiday, rokuyo } = getDayAlmanac(getScheduleRange(event.schedule).firstDay, useAlmanacOptions());
   const [isExpanded, setExpanded] = useState(false);
   const title = formatEventTitle(event.title.trim());
@@ -57,7 +57,7 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
             onPress={() => setExpanded(true)}
           />
         )}
-        <View style={styles.date}>
+        <View style={styles.line}>
           <AppText selectable variant="label" style={styles.dateText}>
             {dateText}
           </AppText>
@@ -74,9 +74,14 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
             </AppText>
           )}
         </View>
-        <AppText selectable color="mutedText">
-          {timeText}
-        </AppText>
+        <View style={styles.line}>
+          {timeText ? <AppText selectable>{timeText}</AppText> : null}
+          {durationText ? (
+            <AppText variant="detail" color="mutedText">
+              {durationText}
+            </AppText>
+          ) : null}
+        </View>
       </View>
     </View>
   );
@@ -86,7 +91,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: 14, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
   stripe: { width: 5, marginVertical: spacing.xs, borderRadius: radius.pill },
   texts: { flex: 1, gap: spacing.xs },
-  date: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingTop: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   dateText: { flexShrink: 1 },
   rokuyo: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.pill },
 });

@@ -6,10 +6,10 @@ import { getScheduleRange, type Schedule } from '@/domain/events/calendarEvent';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useDurationLabel } from '@/shared/i18n/useDurationLabel';
 
-const joinParts = (...parts: string[]) => parts.filter(Boolean).join(' · ');
+/** Such as "Wed, Apr 14, 2027", "10:30 – 12:00" and "1 hour 30 minutes". A text that adds nothing is absent. */
+type ScheduleText = { dateText: string; timeText?: string; durationText?: string };
 
-/** Describes a schedule in two texts, such as "Wed, Apr 14, 2027" and "10:30 – 12:00 · 1 hour 30 minutes". */
-export function useScheduleText(schedule: Schedule): { dateText: string; timeText: string } {
+export function useScheduleText(schedule: Schedule): ScheduleText {
   const { t } = useTranslation();
   const { formatMediumDate, formatTime, formatTimeRange } = useFormatter();
   const getDurationLabel = useDurationLabel();
@@ -18,15 +18,15 @@ export function useScheduleText(schedule: Schedule): { dateText: string; timeTex
 
   if (schedule.allDay) {
     if (firstDay === lastDay) return { dateText: formatMediumDate(firstDay), timeText: t('common.allDay') };
-    const dayCount = countDaysBetween(firstDay, lastDay) + 1;
     return {
       dateText: `${formatMediumDate(firstDay)} –\n${formatMediumDate(lastDay)}`,
-      timeText: joinParts(t('common.allDay'), t('detail.dayCount', { dayCount })),
+      timeText: t('common.allDay'),
+      durationText: t('detail.dayCount', { dayCount: countDaysBetween(firstDay, lastDay) + 1 }),
     };
   }
 
-  const duration = getDurationLabel(Math.round((schedule.endDate - schedule.startDate) / MILLISECONDS_PER_MINUTE));
+  const durationText = getDurationLabel(Math.round((schedule.endDate - schedule.startDate) / MILLISECONDS_PER_MINUTE));
   return firstDay === lastDay
-    ? { dateText: formatMediumDate(firstDay), timeText: joinParts(formatTimeRange(schedule), duration) }
-    : { dateText: `${formatDateTime(schedule.startDate)} –\n${formatDateTime(schedule.endDate)}`, timeText: duration };
+    ? { dateText: formatMediumDate(firstDay), timeText: formatTimeRange(schedule), durationText }
+    : { dateText: `${formatDateTime(schedule.startDate)} –\n${formatDateTime(schedule.endDate)}`, durationText };
 }

@@ -15,6 +15,7 @@ import { SheetBody } from '@/shared/components/SheetBody';
 import { DatePicker } from '@/shared/date-picker/DatePicker';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useCalendars, useServices } from '@/shared/state/AppContext';
+import { useAccessAction } from '@/shared/state/useWriteAccess';
 import { useReturnToPlanner } from '@/shared/writes/useReturnToPlanner';
 import { useSingleTask } from '@/shared/writes/useSingleTask';
 
@@ -29,6 +30,7 @@ export function CopySheet({ details, calendar, onClose }: Props) {
   const { formatCalendarTitle, formatList, formatMonthDay } = useFormatter();
   const { calendarStore } = useServices();
   const refreshCalendars = useCalendars((state) => state.refreshCalendars);
+  const accessAction = useAccessAction();
   const returnToPlanner = useReturnToPlanner();
   const showCopyToast = useCopyToast(calendar);
   const { isPending, runTask } = useSingleTask();
@@ -63,6 +65,7 @@ export function CopySheet({ details, calendar, onClose }: Props) {
   return (
     <Sheet title={t('detail.copy.title')} onClose={() => !isPending && finishCopying(writtenCopies)}>
       <SheetBody>
+        {accessAction && <ErrorBanner message={t('common.accessDenied')} action={accessAction} />}
         {failedDays.length > 0 && (
           <ErrorBanner
             message={t(writtenCopies.length > 0 ? 'detail.copy.partlyFailed' : 'detail.copy.failed', {

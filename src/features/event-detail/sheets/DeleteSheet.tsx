@@ -13,6 +13,7 @@ import { RowGroup } from '@/shared/components/RowGroup';
 import { Sheet } from '@/shared/components/Sheet';
 import { SheetBody } from '@/shared/components/SheetBody';
 import { useCalendars, useServices, useToast } from '@/shared/state/AppContext';
+import { useAccessAction } from '@/shared/state/useWriteAccess';
 import { useReturnToPlanner } from '@/shared/writes/useReturnToPlanner';
 import { useSingleTask } from '@/shared/writes/useSingleTask';
 import { catchWriteFailure, type WriteFailure } from '@/shared/writes/writeFailure';
@@ -32,6 +33,7 @@ export function DeleteSheet({
   const { calendarStore } = useServices();
   const refreshCalendars = useCalendars((state) => state.refreshCalendars);
   const showToast = useToast((state) => state.showToast);
+  const accessAction = useAccessAction();
   const returnToPlanner = useReturnToPlanner();
   const { isPending, runTask } = useSingleTask();
   const [scope, setScope] = useState<WriteScope>('thisEvent');
@@ -65,6 +67,7 @@ export function DeleteSheet({
   }
 
   function renderAction() {
+    if (accessAction) return <ErrorBanner message={t('common.accessDenied')} action={accessAction} />;
     if (failure === 'incomplete') {
       const action = { label: t('detail.checkCalendar'), onPress: checkCalendar };
       return <ErrorBanner message={t('detail.deletion.incomplete')} action={action} />;

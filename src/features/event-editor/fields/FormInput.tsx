@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useTheme } from '@/shared/theme/ThemeProvider';
@@ -28,6 +28,8 @@ export function FormInput({ label, variant = 'body', style, ...inputProps }: Pro
       placeholder={label}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.accent}
+      // iOS takes its cursor from this. Android would paint it opaque behind the selected text.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       selectionHandleColor={colors.accent}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}

@@ -57,7 +57,7 @@ export function BoundaryRow({ boundary, schedule, error, openPicker, disabled, o
   );
 
   return (
-    <View>
+    <View style={openPicker !== null && styles.open}>
       <View style={styles.row}>
         <View aria-hidden style={styles.label}>
           <View style={styles.icon}>{boundary === 'startDate' && <Icon name="clock" />}</View>
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: 6,
   },
+  open: { paddingBottom: spacing.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: { width: 24, alignItems: 'center' },
   chips: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },

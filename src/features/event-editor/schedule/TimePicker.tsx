@@ -86,7 +86,7 @@ export function TimePicker({ minuteOfDay, onChange }: { minuteOfDay: number; onC
 }
 
 const styles = StyleSheet.create({
-  picker: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  picker: { paddingHorizontal: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   period: { width: '100%', paddingTop: spacing.xs },
   divider: { height: 1, marginVertical: spacing.xs },

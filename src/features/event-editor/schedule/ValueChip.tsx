@@ -1,10 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { SpringPressable } from '@/shared/components/SpringPressable';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/shared/theme/tokens';
+
+// Below this width a date and a 12-hour time fit beside their label only in the smaller type.
+const MIN_REGULAR_WIDTH = 375;
 
 type Props = {
   label: string;
@@ -20,6 +23,7 @@ type Props = {
 export function ValueChip({ label, value, isOpen, isInvalid, ...pressableProps }: Props) {
   const { colors } = useTheme();
   const { formatList } = useFormatter();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   function getTextColor() {
     if (pressableProps.disabled) return 'mutedText';
@@ -32,9 +36,18 @@ export function ValueChip({ label, value, isOpen, isInvalid, ...pressableProps }
       {...pressableProps}
       aria-label={formatList([label, value])}
       aria-expanded={isOpen}
-      style={[styles.chip, !pressableProps.disabled && { backgroundColor: isOpen ? colors.accentTint : colors.subtle }]}
+      style={[
+        styles.chip,
+        isNarrow && styles.narrowChip,
+        !pressableProps.disabled && { backgroundColor: isOpen ? colors.accentTint : colors.subtle },
+      ]}
     >
-      <AppText variant="label" color={getTextColor()} style={isInvalid && styles.invalid}>
+      <AppText
+        variant={isNarrow ? 'detail' : 'label'}
+        weight="semibold"
+        color={getTextColor()}
+        style={isInvalid && styles.invalid}
+      >
         {value}
       </AppText>
     </SpringPressable>
@@ -51,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
+  narrowChip: { paddingHorizontal: 10 },
   invalid: { textDecorationLine: 'line-through' },
 });

@@ -61,7 +61,7 @@ const en = {
     laterDay: '{{duration}} later at {{time}}',
   },
   duration: {
-    separator: ' ',
+    pair: '{{larger}} {{smaller}}',
     week: { one: '1 week', many: '{{amount}} weeks' },
     day: { one: '1 day', many: '{{amount}} days' },
     hour: { one: '1 hour', many: '{{amount}} hours' },
@@ -132,7 +132,7 @@ const ja: typeof en = {
     laterDay: '{{duration}}後の{{time}}',
   },
   duration: {
-    separator: '',
+    pair: '{{larger}}{{smaller}}',
     week: { one: '1週間', many: '{{amount}}週間' },
     day: { one: '1日', many: '{{amount}}日' },
     hour: { one: '1時間', many: '{{amount}}時間' },
