@@ -59,5 +59,5 @@ export function GuideScreen() {
 
 const styles = StyleSheet.create({
   page: { height: '100%' },
-  footer: { borderTopWidth: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { borderTopWidth: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

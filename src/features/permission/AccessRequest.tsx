@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { IconTile } from '@/shared/components/IconTile';
 import { Illustration } from '@/shared/components/Illustration';
-import { ART_DIM_OPACITY } from '@/shared/theme/artColors';
+import { HERO_DIM } from '@/shared/theme/artColors';
 import { useTheme } from '@/shared/theme/ThemeProvider';
+import { radius } from '@/shared/theme/tokens';
 
 import { GateItem } from './GateItem';
 import { GateLayout } from './GateLayout';
@@ -18,13 +19,15 @@ const BENEFITS = [
 ] as const;
 
 function Hero() {
-  const { scheme, colors } = useTheme();
+  const { scheme } = useTheme();
   const { width, artTop } = useGateMetrics();
   return (
-    <View style={[styles.art, { top: artTop }]}>
-      <Illustration name="permission-gate" width={width} />
-      {scheme === 'dark' && <View style={[styles.dim, { backgroundColor: colors.canvas }]} />}
-    </View>
+    <>
+      <View style={[styles.art, { top: artTop }]}>
+        <Illustration name="permission-gate" width={width} />
+      </View>
+      {scheme === 'dark' && <View style={[styles.dim, HERO_DIM]} />}
+    </>
   );
 }
 
@@ -52,5 +55,6 @@ export function AccessRequest({ onAllow, onSkip }: { onAllow(): void; onSkip(): 
 
 const styles = StyleSheet.create({
   art: { position: 'absolute' },
-  dim: { position: 'absolute', inset: 0, opacity: ART_DIM_OPACITY.behindStatusBar },
+  // Extends behind the sheet's rounded corners.
+  dim: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -radius.sheet },
 });

@@ -16,11 +16,13 @@ import { GateItem } from './GateItem';
 import { GateLayout } from './GateLayout';
 import { useGateMetrics } from './gateMetrics';
 
+const MAX_ART_WIDTH = 270;
+
 function Hero() {
   const insets = useSafeAreaInsets();
-  const { width, heroHeight } = useGateMetrics();
+  const { heroHeight } = useGateMetrics();
   const maxHeight = heroHeight - insets.top - 2 * spacing.sm;
-  const artWidth = Math.min(width - 2 * spacing.xxxl, maxHeight * ILLUSTRATIONS['access-denied'].aspectRatio);
+  const artWidth = Math.min(MAX_ART_WIDTH, maxHeight * ILLUSTRATIONS['access-denied'].aspectRatio);
   return (
     <View style={[styles.hero, { paddingTop: insets.top }]}>
       <Illustration name="access-denied" width={artWidth} />

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/shared/components/AppText';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { radius, spacing } from '@/shared/theme/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/shared/theme/typography';
 
 import { useGateMetrics } from './gateMetrics';
+
+/** Keeps the title larger than body text at 200%, without filling the sheet. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 type Props = { hero: ReactNode; title: string; reason: string; buttons: ReactNode; children: ReactNode };
 
@@ -32,7 +34,7 @@ export function GateLayout({ hero, title, reason, buttons, children }: Props) {
           <AppText
             variant={isCompact ? 'title' : 'headline'}
             role="heading"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={!isCompact && styles.largeTitle}
           >
             {title}

@@ -9,7 +9,7 @@ const ART = { width: 390, sheetTop: 372, mascotsTop: 225 };
 const COMPACT_HEIGHT = 700;
 
 /** The height that the sheet's text and buttons need at a font scale of 1. */
-const SHEET_HEIGHTS = { regular: 430, compact: 384 };
+const SHEET_HEIGHTS = { regular: 430, compact: 360 };
 
 /** The hero takes the height that the sheet leaves, between the mascots alone and the whole picture. */
 export function useGateMetrics() {

@@ -58,7 +58,7 @@ export function ErrorScreen({ isRepeatedError, onReset }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
   text: { textAlign: 'center' },
   buttons: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm },
 });

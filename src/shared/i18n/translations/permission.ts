@@ -20,7 +20,7 @@ const en = {
 
 const ja: typeof en = {
   title: 'いつもの予定を、\n毎月あたらしいページに',
-  reason: '端末のカレンダーをそのまま使うため、アクセスの許可をお願いします。',
+  reason: '端末のカレンダーをそのまま使うため、\nアクセスの許可をお願いします。',
   benefits: {
     existingEvents: '登録済みの予定がすぐに見られます',
     sharedEvents: '書いた予定はほかのアプリにも反映',
@@ -29,7 +29,7 @@ const ja: typeof en = {
   skip: 'あとで',
   denied: {
     title: 'カレンダーへの\nアクセスがオフです',
-    reason: 'オンにすると、予定の表示と追加ができます。祝日と六曜はこのままでも見られます。',
+    reason: 'オンにすると予定を表示・追加できます。\n祝日と六曜はこのままでも見られます。',
     step: '手順{{stepNumber}}：{{text}}',
     openSettings: '下の「設定を開く」をタップ',
     ios: { openPermission: '「カレンダー」をタップ', grant: '「フルアクセス」を選ぶ' },

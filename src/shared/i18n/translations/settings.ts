@@ -94,9 +94,9 @@ const ja: typeof en = {
   },
   licenses: {
     title: 'ライセンス',
-    introduction: 'めぐり手帳では、次の素材とデータを使用しています。作者のみなさまに感謝します。',
+    introduction: '次の素材とデータを使用しています。作者のみなさまに感謝します。',
     categories: { fonts: 'フォント', icons: 'アイコン', almanac: '祝日・暦のデータ' },
-    almanacNote: '将来の祝日は現在の法律にもとづくもので、変わることがあります。',
+    almanacNote: '将来の祝日は、法改正などで変わることがあります。',
   },
 };
 
