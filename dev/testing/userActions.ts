@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Day } from '@/domain/dates/day';
+import type { Day, Month } from '@/domain/dates/day';
 
 import { advanceTime } from './renderApp';
 
@@ -36,13 +37,23 @@ export async function swipePage(direction: 'left' | 'right', swipeCount = 1) {
 /** Touches the visible month, week or day grid at a point in its own coordinates. */
 export async function touchGrid(gesture: 'tap' | 'long-press', point: { x: number; y: number }) {
   const { testID } = screen.getByTestId(/^(month|week|day)-grid-/).props;
-  await act(() => fireGestureHandler(getByGestureTestId(`${testID}-${gesture}`), [point]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
+  await act(() => fireGestureHandler(getByGestureTestId(`${testID}-${gesture}`), events));
   await advanceTime();
 }
 
 export function touchDateCell(day: Day, gesture: 'tap' | 'long-press' = 'tap') {
   const { left, top, width, height } = StyleSheet.flatten(screen.getByTestId(`date-cell-${day}`).props.style);
   return touchGrid(gesture, { x: left + width / 2, y: top + height / 2 });
+}
+
+/** Goes to `month` through the month picker, in English. */
+export async function jumpToMonth(month: Month) {
+  await pressTestId('page-title');
+  await pressTestId('year-button');
+  await pressButton(`${month.slice(0, 3)}0s`);
+  await pressElement(screen.getAllByRole('button', { name: month.slice(0, 4) }).at(-1)!);
+  await pressTestId(`month-tile-${month}`);
 }
 
 /** Returns the accessibility label of a cell of the visible month. */

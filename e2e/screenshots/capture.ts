@@ -10,38 +10,41 @@ import type { Scenario } from './Scenario';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
-const ANIMATION_MS = 700;
+const ANIMATION_MS = 600;
 const GAP = 12;
 
-/** A sheet has a row for each phone and a column for each variant. */
+/** A sheet has a row for each phone, and a column for each language in light and then in dark. */
 const SHEET_PHONES = ['medium', 'small'] as const;
-const VARIANTS = [
-  { language: 'ja', colorScheme: 'light' },
-  { language: 'en', colorScheme: 'light' },
-  { language: 'ja', colorScheme: 'dark' },
-  { language: 'en', colorScheme: 'dark' },
-] as const;
+const LANGUAGES = ['ja', 'en'] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 async function captureSheet(browser: Browser, url: string, scenario: Scenario) {
   const columnWidth = PHONES.medium.width + GAP;
   const layers: sharp.OverlayOptions[] = [];
   let top = GAP;
   for (const phone of SHEET_PHONES) {
-    const row = VARIANTS.map(async (variant, column) => {
-      const page = await openPreview(browser, url, { ...scenario.getOptions?.(variant.language), ...variant, phone });
-      await scenario.reachState(page, variant.language);
-      await page.waitForTimeout(ANIMATION_MS);
-      const input = await sharp(await page.screenshot())
-        .resize(PHONES[phone].width)
-        .toBuffer();
+    for (const [languageIndex, language] of LANGUAGES.entries()) {
+      const page = await openPreview(browser, url, { ...scenario.getOptions?.(language), language, phone });
+      await scenario.reachState(page, language);
+      for (const [schemeIndex, colorScheme] of COLOR_SCHEMES.entries()) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(ANIMATION_MS);
+        const column = schemeIndex * LANGUAGES.length + languageIndex;
+        layers.push({ input: await page.screenshot({ scale: 'css' }), top, left: GAP + column * columnWidth });
+      }
       await page.context().close();
-      return { input, top, left: GAP + column * columnWidth };
-    });
-    layers.push(...(await Promise.all(row)));
+    }
     top += PHONES[phone].height + GAP;
   }
   const file = path.join(OUTPUT_DIRECTORY, `${scenario.name}.png`);
-  await sharp({ create: { width: GAP + VARIANTS.length * columnWidth, height: top, channels: 3, background: 'gray' } })
+  await sharp({
+    create: {
+      width: GAP + COLOR_SCHEMES.length * LANGUAGES.length * columnWidth,
+      height: top,
+      channels: 3,
+      background: 'gray',
+    },
+  })
     .composite(layers)
     .toFile(file);
   console.log(file);

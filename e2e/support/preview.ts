@@ -27,7 +27,7 @@ export function launchBrowser(): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     execFileSync('sh', ['-c', 'command -v chromium || command -v chromium-browser'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }
 
 /** Opens the preview at `url` as a fresh install. Close it with `page.context().close()`. */
@@ -44,8 +44,7 @@ export async function openPreview(browser: Browser, url: string, options: Previe
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,
-    // British English, so that both languages use a 24-hour clock.
-    locale: language === 'ja' ? 'ja-JP' : 'en-GB',
+    locale: language === 'ja' ? 'ja-JP' : 'en-US',
     timezoneId: timeZone,
     colorScheme: options.colorScheme,
     reducedMotion: options.reducedMotion,

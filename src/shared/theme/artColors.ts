@@ -1,8 +1,8 @@
 import { colord } from 'colord';
 
-import { palettes } from './theme';
+/** Dark mode lays this over the art. Indigo reads as dusk, where black would read as grey. */
+export const ART_DIM_COLOR = '#16123F';
 
-/** How much of the dark canvas colour dark mode lays over the art. */
 export const ART_DIM_OPACITY = {
   darkScene: 0.22,
   lightScene: 0.3,
@@ -13,15 +13,20 @@ export const ART_DIM_OPACITY = {
 
 export const DIMMED_TITLE_COLOR = '#FFFFFF';
 
-const getDimColor = (opacity: number) => colord(palettes.dark.canvas).alpha(opacity).toRgbString();
+const getDimColor = (opacity: number) => colord(ART_DIM_COLOR).alpha(opacity).toRgbString();
 
 const DARK_SCENE_DIM = { backgroundColor: getDimColor(ART_DIM_OPACITY.darkScene) };
 
 const LIGHT_SCENE_DIM = {
   backgroundImage: [
-    `linear-gradient(to bottom, ${getDimColor(ART_DIM_OPACITY.behindStatusBar)}, ${getDimColor(0)} 13%)`,
-    `linear-gradient(to right, ${getDimColor(ART_DIM_OPACITY.behindTitle)} 44%, ${getDimColor(ART_DIM_OPACITY.lightScene)} 70%)`,
+    `linear-gradient(to bottom, ${getDimColor(ART_DIM_OPACITY.behindStatusBar)}, ${getDimColor(0)} 16%)`,
+    `linear-gradient(to right, ${getDimColor(0.72)}, ${getDimColor(ART_DIM_OPACITY.behindTitle)} 44%, ${getDimColor(ART_DIM_OPACITY.lightScene)} 92%)`,
   ].join(),
+};
+
+/** For a light picture with no text on it: dimmed most behind the status bar, least on the mascots below. */
+export const HERO_DIM = {
+  backgroundImage: `linear-gradient(to bottom, ${getDimColor(0.8)}, ${getDimColor(0.3)} 40%, ${getDimColor(0.2)})`,
 };
 
 /** A refill with a dark `textColor` is a light scene, which is dimmed most behind the title and the status bar. */

@@ -12,12 +12,13 @@ import { GridLines } from '../page/GridLines';
 import { usePlannerLayout } from '../plannerLayout';
 import { useEventNavigation } from '../useEventNavigation';
 import { useMonthIndexes, useTodayInRange } from '../usePageData';
-import { AlmanacLayer } from './AlmanacLayer';
 import { BarLayer } from './BarLayer';
 import { CellBackgrounds } from './CellBackgrounds';
 import { DateLayer } from './DateLayer';
 import { FooterLayer } from './FooterLayer';
+import { HolidayLayer } from './HolidayLayer';
 import { getMonthMetrics } from './monthMetrics';
+import { RokuyoLayer } from './RokuyoLayer';
 import { WeekdayRow } from './WeekdayRow';
 
 /**
@@ -58,7 +59,8 @@ export function MonthView({ month }: { month: Month }) {
       <GridLines width={layout.paperWidth} height={gridHeight} columnCount={DAYS_PER_WEEK} rowCount={MONTH_ROW_COUNT} />
       <DateLayer month={month} cells={cells} today={today} metrics={metrics} onOpenDay={openDay} />
       <View aria-hidden style={styles.overlay}>
-        <AlmanacLayer cells={cells} metrics={metrics} />
+        {almanacOptions.showRokuyo && <RokuyoLayer cells={cells} metrics={metrics} />}
+        <HolidayLayer cells={cells} metrics={metrics} />
         <BarLayer bars={bars} metrics={metrics} />
         <FooterLayer cells={cells} bars={bars} metrics={metrics} />
       </View>

@@ -9,6 +9,8 @@ export type MonthMetrics = ReturnType<typeof getMonthMetrics>;
 const REFERENCE_CELL_WIDTH = 53;
 // One lane more than the titles, for a holiday's name.
 const MAX_LANE_COUNT = MAX_TITLES_PER_CELL + 1;
+// Lanes shrink to this share of their height when that makes room for one more.
+const MIN_LANE_SHRINK = 0.88;
 
 /** A cell is, from the top: the number, a romanised rokuyo, the lanes, and a footer for stamps and "+n". */
 export function getMonthMetrics(
@@ -22,16 +24,17 @@ export function getMonthMetrics(
   const isRokuyoInline = language === 'ja' && fontScale === 1;
 
   const weekdayHeight = Math.round((isCompact ? 18 : 22) * fontScale);
-  const numberHeight = Math.round((isRokuyoInline || !showsRokuyo ? 22 : 19) * scale);
+  const numberHeight = Math.round(((isRokuyoInline || !showsRokuyo ? 22 : 19) - (isCompact ? 2 : 0)) * scale);
   const rokuyoLineHeight = showsRokuyo && !isRokuyoInline ? Math.round(9.5 * scale) : 0;
   const headerHeight = numberHeight + rokuyoLineHeight;
-  const laneHeight = (isRokuyoInline ? 14.5 : 13) * scale;
+  const idealLaneHeight = (language === 'ja' ? 14.5 : 13) * scale;
   const footerHeight = 10 * scale;
 
   // A row always has room for one title. If six such rows do not fit, the grid scrolls.
   const fittedHeight = (contentHeight - weekdayHeight) / MONTH_ROW_COUNT;
-  const cellHeight = Math.max(fittedHeight, headerHeight + laneHeight + footerHeight);
-  const fittedLaneCount = Math.floor((cellHeight - headerHeight - footerHeight) / laneHeight + 0.01);
+  const cellHeight = Math.max(fittedHeight, headerHeight + idealLaneHeight + footerHeight);
+  const lanesHeight = cellHeight - headerHeight - footerHeight;
+  const laneCount = Math.min(Math.floor(lanesHeight / (idealLaneHeight * MIN_LANE_SHRINK)), MAX_LANE_COUNT);
 
   return {
     cellWidth,
@@ -40,12 +43,13 @@ export function getMonthMetrics(
     numberHeight,
     rokuyoLineHeight,
     headerHeight,
-    laneHeight,
+    laneHeight: Math.min(idealLaneHeight, lanesHeight / laneCount),
     footerHeight,
-    laneCount: Math.min(fittedLaneCount, MAX_LANE_COUNT),
+    laneCount,
     isRokuyoInline,
     isScrollable: cellHeight > fittedHeight,
     scale,
-    widthScale,
+    /** "Butsumetsu" fills the cell at this size, so it cannot follow the font scale. */
+    romanisedFontSize: 8.5 * widthScale,
   };
 }

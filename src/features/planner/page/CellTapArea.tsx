@@ -13,7 +13,7 @@ import { usePalette } from '@/shared/theme/ThemeProvider';
 import { radius } from '@/shared/theme/tokens';
 
 const MAX_TAP_DISTANCE = 10;
-const LONG_PRESS_MS = 450;
+const LONG_PRESS_MS = 500;
 const HIGHLIGHT_OPACITY = 0.1;
 // A swipe or a scroll has usually started by then, so it shows no highlight.
 const HIGHLIGHT_DELAY_MS = 60;
@@ -38,6 +38,8 @@ export function CellTapArea({ cellWidth, cellHeight, onTap, onLongPress, testID,
   const tap = useTapGesture({
     testID: `${testID}-tap`,
     maxDistance: MAX_TAP_DISTANCE,
+    // Outlasts the long press, so that no duration falls between the two gestures.
+    maxDuration: 2 * LONG_PRESS_MS,
     onBegin: ({ x, y }) => {
       'worklet';
       pressedCell.set({ column: Math.floor(x / cellWidth), row: Math.floor(y / cellHeight) });

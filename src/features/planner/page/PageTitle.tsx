@@ -93,7 +93,7 @@ export function PageTitle({ view, date, textColor }: Props) {
 
 const styles = StyleSheet.create({
   title: { position: 'absolute' },
-  monthLine: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
-  number: { fontFamily: fontFamilies.latin.bold, letterSpacing: -1, includeFontPadding: false },
+  monthLine: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  number: { fontFamily: fontFamilies.latin.bold, includeFontPadding: false },
   text: { includeFontPadding: false },
 });

@@ -5,7 +5,7 @@ import type { CalendarEvent } from '@/domain/events/calendarEvent';
 import type { EventBlock as EventBlockModel } from '@/domain/pages/blockLayout';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useCalendarColors } from '@/shared/state/useCalendarColors';
-import { getFontFamily } from '@/shared/theme/typography';
+import { containsJapanese, getFontFamily } from '@/shared/theme/typography';
 
 import { PageButton } from '../page/PageButton';
 import { getBlockBox, type GridMetrics } from './gridMetrics';
@@ -14,6 +14,9 @@ const TEXT_SIZES = {
   day: { title: 14, titleLine: 19, detail: 11.5, detailLine: 16, verticalPadding: 2.5 },
   week: { title: 10, titleLine: 12.5, detail: 0, detailLine: 0, verticalPadding: 2 },
 };
+
+const NARROW_DAY_WIDTH = 45;
+const NARROW_TITLE_SIZE = 8.5;
 
 /** Below this width a block has no room for its stripe beside one glyph. */
 const MIN_STRIPED_WIDTH = 20;
@@ -40,7 +43,14 @@ export function EventBlock({ day, block, dayIndex, metrics, onPress }: Props) {
   // Only whole lines are drawn, so the block's edge never cuts a glyph.
   const textHeight = (box.height - 2 * sizes.verticalPadding) / fontScale;
   const showsDetail = variant === 'day' && textHeight >= sizes.titleLine + sizes.detailLine;
-  const titleLineCount = Math.max(1, Math.floor((textHeight - (showsDetail ? sizes.detailLine : 0)) / sizes.titleLine));
+  const fittedLineCount = Math.max(
+    1,
+    Math.floor((textHeight - (showsDetail ? sizes.detailLine : 0)) / sizes.titleLine),
+  );
+  // A Latin word that is too long for a full-width block ends in an ellipsis instead of breaking across lines.
+  const keepsWordsWhole = !containsJapanese(title) && block.columnSpan === block.columnCount;
+  const titleLineCount = keepsWordsWhole ? Math.min(fittedLineCount, title.split(' ').length) : fittedLineCount;
+  const titleSize = variant === 'week' && metrics.dayWidth < NARROW_DAY_WIDTH ? NARROW_TITLE_SIZE : sizes.title;
   const getTextStyle = (text: string, size: number, line: number, weight: 'regular' | 'semibold') => ({
     color: onTint,
     fontFamily: getFontFamily(text, weight),
@@ -68,7 +78,7 @@ export function EventBlock({ day, block, dayIndex, metrics, onPress }: Props) {
       <Text
         numberOfLines={titleLineCount}
         allowFontScaling={false}
-        style={getTextStyle(title, sizes.title, sizes.titleLine, 'semibold')}
+        style={getTextStyle(title, titleSize, sizes.titleLine, 'semibold')}
       >
         {title}
       </Text>

@@ -40,6 +40,7 @@ export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props)
   return (
     <ScrollView
       ref={scrollViewRef}
+      testID={`scroll-${variant}-grid-${firstDay}`}
       showsVerticalScrollIndicator={false}
       style={[styles.scrollView, { borderTopColor: line }]}
       contentContainerStyle={styles.content}

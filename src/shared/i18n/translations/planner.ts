@@ -26,7 +26,7 @@ const en = {
   },
   notices: {
     dismiss: 'Dismiss',
-    chooseCalendars: 'Settings',
+    chooseCalendars: 'Choose calendars',
     almanacUnavailable: 'Almanac data unavailable for this year.',
     storageUnavailable:
       'Your settings and stamps could not be opened, so the defaults are in use. Nothing was deleted.',
@@ -59,7 +59,7 @@ const ja: typeof en = {
   jump: { title: '月を選ぶ', previousYear: '前の年', nextYear: '次の年', chooseYear: '年を選ぶ', decade: '{{year}}〜' },
   notices: {
     dismiss: '閉じる',
-    chooseCalendars: '設定',
+    chooseCalendars: '設定で選ぶ',
     almanacUnavailable: 'この年の祝日・六曜のデータはありません。',
     storageUnavailable: '設定とスタンプを開けなかったため、初期設定で表示しています。データは消えていません。',
     storageInvalid: '読み込めない設定があったため、初期設定で表示しています。',
