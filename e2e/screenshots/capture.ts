@@ -2,7 +2,7 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Browser } from 'playwright-core';
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 import { launchBrowser, openPreview, PHONES } from '../support/preview';
 import { servePreview } from '../support/servePreview';
@@ -20,7 +20,7 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 async function captureSheet(browser: Browser, url: string, scenario: Scenario) {
   const columnWidth = PHONES.medium.width + GAP;
-  const layers: sharp.OverlayOptions[] = [];
+  const layers: OverlayOptions[] = [];
   let top = GAP;
   for (const phone of SHEET_PHONES) {
     for (const [languageIndex, language] of LANGUAGES.entries()) {
