@@ -3,8 +3,8 @@ import type { Page } from 'playwright-core';
 
 import { createTimedEvent, PERSONAL_CALENDAR, WORK_CALENDAR } from '@dev/testing/fixtures';
 
-import { clickTestIds } from './support/clickTestIds';
 import { testInBrowser } from './support/browserTest';
+import { clickTestIds } from './support/clickTestIds';
 import { findByTestId } from './support/preview';
 
 const OPTIONS = {

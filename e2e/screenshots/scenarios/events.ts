@@ -45,6 +45,7 @@ export const scenarios: Scenario[] = [
   createScenario('editor-errors', [...ADD, 'end-time-button', 'picker-hour-8', 'save-button']),
   createScenario('editor-calendar', [...ADD, 'calendar-row']),
   createScenario('editor-alert', [...ADD, 'alarm-row', 'alarm-10']),
+  createScenario('editor-alert-all-day', [...ADD, 'all-day-switch', 'alarm-row', 'alarm-900']),
   createScenario('editor-discard', [...ADD, 'all-day-switch', 'cancel-button']),
   createScenario('editor-series', [...EDIT, 'scope-futureEvents'], { event: SERIES }),
   createScenario('editor-save-failed', [...EDIT, 'all-day-switch', 'save-button'], FAILING_WRITES),

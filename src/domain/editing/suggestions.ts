@@ -36,10 +36,8 @@ export function buildSuggestions(events: CalendarEvent[], today: Day): Suggestio
     groups.set(key, group);
   }
 
-  // Hermes does not promise a stable sort, so the index breaks ties.
   return [...groups.values()]
-    .map(({ event, eventIds }, index) => ({ event, index, useCount: eventIds.size }))
-    .sort((first, second) => second.useCount - first.useCount || first.index - second.index)
+    .sort((first, second) => second.eventIds.size - first.eventIds.size)
     .map(({ event }) => ({ event, searchText: normalizeSearchText(event.title) }));
 }
 

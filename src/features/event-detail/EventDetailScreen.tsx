@@ -9,6 +9,7 @@ import type { DeviceCalendar } from '@/domain/events/deviceCalendar';
 import type { WriteScope } from '@/domain/events/eventChanges';
 import type { EventDetails } from '@/services/calendar/CalendarStore';
 import { Button } from '@/shared/components/Button';
+import { CenteredScrollView } from '@/shared/components/CenteredScrollView';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorBanner } from '@/shared/components/ErrorBanner';
 import { useCalendars, usePreferences } from '@/shared/state/AppContext';
@@ -60,13 +61,13 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ event: Calendar
   function renderContent() {
     if (accessAction || detailsState.status === 'missing') {
       return (
-        <ScrollView>
+        <CenteredScrollView>
           <EmptyState
             illustration={accessAction ? 'access-denied' : 'no-search-result'}
             message={t(accessAction ? 'common.accessDenied' : 'detail.missing')}
             action={accessAction ?? { label: t('common.close'), onPress: () => navigation.goBack() }}
           />
-        </ScrollView>
+        </CenteredScrollView>
       );
     }
     return (

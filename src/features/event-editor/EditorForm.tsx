@@ -67,5 +67,5 @@ export function EditorForm({ request, initialForm }: { request: EditorRequest; i
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.xs },
 });

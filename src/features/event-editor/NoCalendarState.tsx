@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
+import { CenteredScrollView } from '@/shared/components/CenteredScrollView';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { useCalendars } from '@/shared/state/AppContext';
 import { useAccessAction } from '@/shared/state/useWriteAccess';
@@ -14,7 +14,7 @@ export function NoCalendarState() {
   const onPress = () => void refreshCalendars();
 
   return (
-    <ScrollView>
+    <CenteredScrollView>
       {accessAction && (
         <EmptyState illustration="access-denied" message={t('common.accessDenied')} action={accessAction} />
       )}
@@ -32,6 +32,6 @@ export function NoCalendarState() {
           action={{ label: t('editor.checkAgain'), onPress }}
         />
       )}
-    </ScrollView>
+    </CenteredScrollView>
   );
 }

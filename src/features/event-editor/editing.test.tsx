@@ -9,6 +9,7 @@ import {
   typeText,
   WEEKLY_SERIES,
 } from '@dev/testing/eventActions';
+import { advanceTime } from '@dev/testing/renderApp';
 import { installBackButton, pressButton, pressElement, pressTestId } from '@dev/testing/userActions';
 
 import { IncompleteWriteError, type EventDetails } from '@/services/calendar/CalendarStore';
@@ -41,6 +42,15 @@ test('a title edit sends the title alone and returns to the planner', async () =
   await pressTestId('save-button');
   expect(updateEvent).toHaveBeenCalledWith(expect.anything(), { title: 'Check-up' }, 'thisEvent');
   expect(screen.getByTestId('event-Dentist')).toHaveAccessibleName(/^Check-up/);
+});
+
+test('saving an event that was opened from search returns to the planner', async () => {
+  await openDentistDetail();
+  await pressTestIds('back-button', 'search-button');
+  await typeText('search-input', 'dent');
+  await advanceTime(500);
+  await pressTestIds('event-Dentist', 'edit-button', 'all-day-switch', 'save-button');
+  expect(screen.getByTestId('planner-pager')).toBeOnTheScreen();
 });
 
 test('saving without a change writes nothing', async () => {

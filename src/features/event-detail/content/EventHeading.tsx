@@ -27,7 +27,9 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
   const { formatEventTitle, formatHoliday, formatRokuyo } = useFormatter();
   const { stripe } = useCalendarColors()(event.calendarId);
   const { dateText, timeText, durationText } = useScheduleText(event.schedule);
-  const { holiday, rokuyo } = getDayAlmanac(getScheduleRange(event.schedule).firstDay, useAlmanacOptions());
+  const almanacOptions = useAlmanacOptions();
+  const { firstDay, lastDay } = getScheduleRange(event.schedule);
+  const almanac = firstDay === lastDay ? getDayAlmanac(firstDay, almanacOptions) : null;
   const [isExpanded, setExpanded] = useState(false);
   const title = formatEventTitle(event.title.trim());
   // Other apps allow titles that would push the date several screens down.
@@ -61,16 +63,16 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
           <AppText selectable variant="label" style={styles.dateText}>
             {dateText}
           </AppText>
-          {rokuyo && (
+          {almanac?.rokuyo && (
             <View style={[styles.rokuyo, { backgroundColor: colors.accentTint }]}>
               <AppText variant="caption" weight="semibold" color="accent">
-                {formatRokuyo(rokuyo)}
+                {formatRokuyo(almanac.rokuyo)}
               </AppText>
             </View>
           )}
-          {holiday && (
+          {almanac?.holiday && (
             <AppText variant="detail" weight="semibold" color="sunday">
-              {formatHoliday(holiday)}
+              {formatHoliday(almanac.holiday)}
             </AppText>
           )}
         </View>
