@@ -15,6 +15,7 @@ import {
   GrassTufts,
   GroundShadow,
   Hill,
+  KINAKO_OUTLINE,
   LightRays,
   OUTLINE_COLOR,
   Place,
@@ -92,25 +93,25 @@ function Field() {
   );
 }
 
+/** Sized for Kinako's slots. */
+function Floret({ color, ...placement }: Placement & { color: string }) {
+  return (
+    <Place {...placement}>
+      <Radial count={4}>
+        <circle cy={-5} r={4.8} fill={color} {...createStroke(OUTLINE_COLOR, 1.6)} />
+      </Radial>
+      <circle r={3.4} fill="#F2A02A" />
+    </Place>
+  );
+}
+
 function FlowerCrown() {
   return (
     <>
       <path d="M54 54Q100 26 146 54" {...createLine('#4F9E4E', 7)} />
       {createRange(7).map((index) => {
         const [x, y] = getCurvePoint([54, 54], [100, 26], [146, 54], index / 6);
-        return (
-          <Place key={index} x={x} y={y} rotation={index * 20}>
-            <Radial count={4}>
-              <circle
-                cy={-5}
-                r={4.8}
-                fill={index % 2 === 0 ? '#FFDF38' : '#FFFFFF'}
-                {...createStroke(OUTLINE_COLOR, 1.6)}
-              />
-            </Radial>
-            <circle r={3.4} fill="#F2A02A" />
-          </Place>
-        );
+        return <Floret key={index} x={x} y={y} rotation={index * 20} color={index % 2 === 0 ? '#FFDF38' : '#FFFFFF'} />;
       })}
     </>
   );
@@ -119,16 +120,19 @@ function FlowerCrown() {
 function Bouquet() {
   return (
     <Place rotation={-14}>
-      <path
-        d="M0 2L-30-30L-16-28L-26-52L-6-40L0-60L8-40L26-52L18-28L30-30Z"
-        fill="#3F8A46"
-        {...createStroke(OUTLINE_COLOR, 2.4)}
-      />
-      <path d="M0 0L-6 26M0 0V28M0 0L6 26" {...createLine('#3F8A46', 4)} />
-      {[-24, 22, 0].map((rotation) => (
-        <Rapeseed key={rotation} y={8} rotation={rotation} scale={rotation === 0 ? 1.7 : 1.35} />
+      <path d="M0 0L-7 26M0 0V28M0 0L7 26" {...createLine('#3F8A46', 4)} />
+      {[-50, -22, 18, 46].map((rotation) => (
+        <Place key={rotation} y={-8} rotation={rotation}>
+          <path d="M0 0Q-20-30 0-56Q20-30 0 0Z" fill="#4F9E4E" {...createStroke(OUTLINE_COLOR, 2.4)} />
+        </Place>
       ))}
-      <path d="M0-12L-16-20V-4ZM0-12L16-20V-4Z" fill="#F2688E" {...createStroke(OUTLINE_COLOR, 2.4)} />
+      <Place y={-42}>
+        <Radial count={5}>
+          <Floret y={-15} color="#FFDF38" />
+        </Radial>
+        <Floret color="#FFFFFF" />
+      </Place>
+      <path d="M0-13L-16-21V-5ZM0-13L16-21V-5Z" fill="#F2688E" {...createStroke(OUTLINE_COLOR, 2.4)} />
     </Place>
   );
 }

@@ -27,7 +27,7 @@ export const accentColor = '#0A72B5';
 export const textColor = '#0F3A5F';
 export const backgroundColor = '#A9E9E4';
 
-const HORIZON_Y = 142;
+const HORIZON_Y = 149;
 const RING_FRONT_PATH = 'M10 160C10 206 190 206 190 160Q186 148 150 146C150 166 50 166 50 146Q14 148 10 160Z';
 const SAILOR_TOP: Outfit = {
   kind: 'coat',
