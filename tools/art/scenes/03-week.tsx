@@ -15,7 +15,6 @@ import {
   GrassTufts,
   GroundShadow,
   Hill,
-  KINAKO_OUTLINE,
   LightRays,
   OUTLINE_COLOR,
   Place,
