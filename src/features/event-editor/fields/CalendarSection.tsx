@@ -31,6 +31,9 @@ export function CalendarSection({ request, form, errors, onChange }: SectionProp
   const calendar = calendars.find(({ id }) => id === form.calendarId);
   const { canChangeCalendar } = getEditLimits(request);
   const otherAlarmCount = request.mode === 'edit' ? request.details.otherAlarmCount : 0;
+  const alarmSummary = getAlarmSummary({ alarmOffsets: form.alarmOffsets, otherAlarmCount }, form.schedule.allDay);
+  // A row's value is cut after two lines, and its caption is not.
+  const isAlarmSummaryLong = form.alarmOffsets.length > 1 || otherAlarmCount > 0;
 
   function getFootnote() {
     if (!canChangeCalendar) return t('editor.limits.calendar');
@@ -62,7 +65,8 @@ export function CalendarSection({ request, form, errors, onChange }: SectionProp
           testID="alarm-row"
           label={t('detail.alarms.label')}
           leading={<Icon name="bell" />}
-          value={getAlarmSummary({ alarmOffsets: form.alarmOffsets, otherAlarmCount }, form.schedule.allDay)}
+          value={isAlarmSummaryLong ? undefined : alarmSummary}
+          caption={isAlarmSummaryLong ? alarmSummary : undefined}
           onPress={() => showSheet('alarms')}
         />
       </RowGroup>
