@@ -36,7 +36,7 @@ export async function swipePage(direction: 'left' | 'right', swipeCount = 1) {
 
 /** Touches the visible month, week or day grid at a point in its own coordinates. */
 export async function touchGrid(gesture: 'tap' | 'long-press', point: { x: number; y: number }) {
-  const { testID } = screen.getByTestId(/^(month|week|day)-grid-/).props;
+  const { testID } = screen.getByTestId(/^tap-area-/).props;
   const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
   await act(() => fireGestureHandler(getByGestureTestId(`${testID}-${gesture}`), events));
   await advanceTime();

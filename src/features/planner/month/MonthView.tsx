@@ -48,7 +48,6 @@ export function MonthView({ month }: { month: Month }) {
 
   const grid = (
     <CellTapArea
-      testID={`month-grid-${month}`}
       cellWidth={metrics.cellWidth}
       cellHeight={metrics.cellHeight}
       style={{ height: gridHeight }}

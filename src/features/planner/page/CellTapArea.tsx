@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
@@ -23,15 +23,15 @@ type Props = {
   cellHeight: number;
   onTap(column: number, row: number): void;
   onLongPress(column: number, row: number): void;
-  /** The gestures are `${testID}-tap` and `${testID}-long-press`. */
-  testID: string;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
 /** Makes every cell of a uniform grid tappable with one pair of gestures, in place of a control for each cell. */
-export function CellTapArea({ cellWidth, cellHeight, onTap, onLongPress, testID, style, children }: Props) {
+export function CellTapArea({ cellWidth, cellHeight, onTap, onLongPress, style, children }: Props) {
   const { text } = usePalette();
+  // Gesture ids are global, and three pages are mounted.
+  const testID = `tap-area-${useId()}`;
   const pressedCell = useSharedValue({ column: 0, row: 0 });
   const highlightOpacity = useSharedValue(0);
 

@@ -13,8 +13,8 @@ const getBox = (testId: string) => StyleSheet.flatten(screen.getByTestId(testId)
 /** Returns the hour at the top of the visible day's grid. */
 function getScrolledHour(): number {
   const { calls, contexts } = jest.mocked(ScrollView.prototype.scrollTo).mock;
-  const { testID } = screen.getByTestId(/^day-grid-/).props;
-  const callIndex = contexts.findLastIndex(({ props }) => props.testID === `scroll-${testID}`);
+  const { testID } = screen.getByTestId(/^time-grid-/).props;
+  const callIndex = contexts.findLastIndex(({ props }) => props.testID === testID);
   return calls[callIndex][0].y / HOUR_HEIGHT;
 }
 

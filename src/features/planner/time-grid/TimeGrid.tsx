@@ -30,7 +30,7 @@ export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props)
     isLoaded,
     minuteHeight: metrics.minuteHeight,
   });
-  const { variant, dayCount, dayWidth, gridWidth, gutterWidth, minuteHeight } = metrics;
+  const { dayCount, dayWidth, gridWidth, gutterWidth, minuteHeight } = metrics;
   const height = MINUTES_PER_DAY * minuteHeight;
 
   function startEventInSlot(dayIndex: number, slotIndex: number) {
@@ -40,7 +40,7 @@ export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props)
   return (
     <ScrollView
       ref={scrollViewRef}
-      testID={`scroll-${variant}-grid-${firstDay}`}
+      testID={`time-grid-${firstDay}`}
       showsVerticalScrollIndicator={false}
       style={[styles.scrollView, { borderTopColor: line }]}
       contentContainerStyle={styles.content}
@@ -50,7 +50,6 @@ export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props)
         <GridLines width={gridWidth} height={height} columnCount={dayCount} rowCount={24} />
         <View style={[styles.lastLine, { backgroundColor: line }]} />
         <CellTapArea
-          testID={`${variant}-grid-${firstDay}`}
           cellWidth={dayWidth}
           cellHeight={SLOT_MINUTES * minuteHeight}
           style={{ width: dayWidth * dayCount, height }}
