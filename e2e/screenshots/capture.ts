@@ -1,5 +1,6 @@
 // Writes screenshots/NAME.png for each scenario whose name starts with an argument, or for all of them.
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import sharp, { type OverlayOptions } from 'sharp';
@@ -62,7 +63,12 @@ async function captureScreenshots(namePrefixes: string[]) {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const [browser, server] = await Promise.all([launchBrowser(), servePreview()]);
   try {
-    for (const scenario of scenarios) await captureSheet(browser, server.url, scenario);
+    // The workers share one iterator, so each scenario is taken once.
+    const queue = scenarios.values();
+    const runWorker = async () => {
+      for (const scenario of queue) await captureSheet(browser, server.url, scenario);
+    };
+    await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
   } finally {
     await browser.close();
     server.close();

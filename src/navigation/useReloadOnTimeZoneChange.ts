@@ -4,9 +4,7 @@ import { useEffect } from 'react';
 import { useDevice, useServices } from '@/shared/state/AppContext';
 
 /** Hermes keeps the launch time zone until the runtime restarts. The restart waits for the editor, to lose no input. */
-export function useReloadOnTimeZoneChange(
-  navigationRef: NavigationContainerRefWithCurrent<ParamListBase>,
-) {
+export function useReloadOnTimeZoneChange(navigationRef: NavigationContainerRefWithCurrent<ParamListBase>) {
   const { device } = useServices();
   const hasTimeZoneChanged = useDevice(({ timeZone, launchTimeZone }) => timeZone !== launchTimeZone);
 

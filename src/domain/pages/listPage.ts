@@ -1,5 +1,5 @@
 import { getDayAlmanac, type AlmanacOptions, type DayAlmanac } from '../almanac/dayAlmanac';
-import { addDays, clampDay, listDays, SUPPORTED_RANGE, type Day, type DayRange } from '../dates/day';
+import { addDays, clampDay, getMonth, listDays, SUPPORTED_RANGE, type Day, type DayRange } from '../dates/day';
 import { getDayEvents, type IndexedEvent, type MonthIndexes } from '../events/eventIndex';
 
 export const LIST_STEP_DAY_COUNT = 30;
@@ -38,4 +38,10 @@ export function buildListRows(
       isLastOfDay: index === events.length - 1,
     }));
   });
+}
+
+/** True for the first row of each month but the first, whose month is the page's title. */
+export function startsNewMonth(rows: ListRow[], index: number): boolean {
+  const [row, previousRow] = [rows[index], rows[index - 1]];
+  return row !== undefined && previousRow !== undefined && getMonth(row.day) !== getMonth(previousRow.day);
 }

@@ -2,6 +2,8 @@ import refillColors from '@assets/refills/colors.json';
 
 import type { RefillId } from '@/domain/pages/refillId';
 
+import type { ColorScheme } from '../theme/theme';
+
 export type Refill = {
   background: number;
   accentColor: string;
@@ -55,4 +57,9 @@ const backgrounds: Record<RefillId, number> = {
 
 export function getRefill(id: RefillId): Refill {
   return { ...refillColors[id], background: backgrounds[id] };
+}
+
+/** Dark mode dims every refill, so its status bar is always light. */
+export function getStatusBarStyle({ statusBarStyle }: Refill, scheme: ColorScheme): 'light' | 'dark' {
+  return scheme === 'dark' || statusBarStyle === 'light' ? 'light' : 'dark';
 }

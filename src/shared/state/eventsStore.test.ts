@@ -86,3 +86,28 @@ test('a month that failed is read again at the next change of range', async () =
   await showMonth('2027-05');
   expect(store.getState().failedMonths).toEqual([]);
 });
+
+test('a reload keeps the object of a month that did not change', async () => {
+  const { store, reload } = await createLoadedStore();
+  const index = store.getState().indexes['2027-04'];
+  await reload();
+  expect(store.getState().indexes['2027-04']).toBe(index);
+});
+
+test.each([
+  { title: 'Renamed' },
+  { location: 'Room 2' },
+  { notes: 'Agenda' },
+  { endDate: '2027-04-21' },
+  { calendarId: PERSONAL_CALENDAR.id },
+  { recurrenceRule: { frequency: 'yearly' } },
+])('a reload picks up the change %j', async (change) => {
+  const { calendarStore, store, reload } = await createLoadedStore();
+  const getEvent = () => getDayEvents(store.getState().indexes, '2027-04-20')[0].event;
+  const previousEvent = getEvent();
+  calendarStore.addExternalEvent(
+    createAllDayEvent('Meeting', '2027-04-20', '2027-04-20', { calendarId: WORK_CALENDAR.id, ...change }),
+  );
+  await reload();
+  expect(getEvent()).not.toEqual(previousEvent);
+});

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { addMonths, getMonthRange, listMonths } from '@/domain/dates/calendarArithmetic';
 import type { DayRange, Month } from '@/domain/dates/day';
 import { buildMonthIndexes, type MonthIndexes } from '@/domain/events/eventIndex';
+import { mergeMonthIndexes } from '@/domain/events/mergeMonthIndexes';
 import type { CalendarStore } from '@/services/calendar/CalendarStore';
 
 /** `visibleRange` is read first. `cachedRange` contains it; its other months are read next, and all others are evicted. */
@@ -54,7 +55,7 @@ export function createEventsStore(calendarStore: CalendarStore, onReadFailure: (
       const { indexes, failedMonths } = get();
       const otherFailedMonths = failedMonths.filter((month) => !months.includes(month));
       set({
-        indexes: listing ? { ...indexes, ...buildMonthIndexes(listing.events, months) } : indexes,
+        indexes: listing ? mergeMonthIndexes(indexes, buildMonthIndexes(listing.events, months)) : indexes,
         failedMonths: listing?.isComplete ? otherFailedMonths : [...otherFailedMonths, ...months],
       });
       if (listing) return true;

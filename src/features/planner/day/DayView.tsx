@@ -13,7 +13,7 @@ import { DayHeading } from './DayHeading';
 import { DayStrip } from './DayStrip';
 
 /** The share of the page that the heading and the all-day events may take before they scroll. */
-const MAX_HEADING_SHARE = 0.5;
+const MAX_HEADING_SHARE = 0.6;
 
 export function DayView({ day }: { day: Day }) {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/dates/day';
+import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { StampImage } from '@/shared/components/StampImage';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
@@ -29,7 +30,14 @@ export function StampButton({ day }: { day: Day }) {
       onPress={() => navigation.navigate('StampPicker', { day })}
       style={styles.button}
     >
-      {stampIds.length === 0 && <Icon name="smile" size={23} color="accent" />}
+      {stampIds.length === 0 && (
+        <View style={styles.prompt}>
+          <Icon name="smile" size={20} color="accent" />
+          <AppText weight="semibold" color="accent" allowFontScaling={false} style={styles.promptLabel}>
+            {t('planner.stamps')}
+          </AppText>
+        </View>
+      )}
       {stampIds.map((stampId) => (
         <StampImage key={stampId} stampId={stampId} size={size} />
       ))}
@@ -38,6 +46,8 @@ export function StampButton({ day }: { day: Day }) {
 }
 
 const styles = StyleSheet.create({
+  prompt: { alignItems: 'center' },
+  promptLabel: { fontSize: 10, lineHeight: 14 },
   button: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

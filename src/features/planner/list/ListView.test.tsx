@@ -74,3 +74,10 @@ test('a list with no events in its first 30 days says so', async () => {
   await pressTestId('view-list');
   expect(screen.getByText('No events in these 30 days.')).toBeOnTheScreen();
 });
+
+test('a heading marks where the next month starts', async () => {
+  await renderApp();
+  await pressTestId('view-list');
+  expect(screen.getByRole('heading', { name: 'May 2027' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'April 2027' })).toBeNull();
+});

@@ -3,9 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysBetween, SUPPORTED_RANGE, type Day } from '@/domain/dates/day';
+import { countDaysBetween, getMonth, SUPPORTED_RANGE, type Day } from '@/domain/dates/day';
 import { isRangeLoaded } from '@/domain/events/eventIndex';
-import { buildListRows, getListRange, LIST_STEP_DAY_COUNT, type ListRow } from '@/domain/pages/listPage';
+import {
+  buildListRows,
+  getListRange,
+  LIST_STEP_DAY_COUNT,
+  startsNewMonth,
+  type ListRow,
+} from '@/domain/pages/listPage';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useCalendars, useDevice, usePlanner, useStamps } from '@/shared/state/AppContext';
@@ -17,6 +23,7 @@ import { EmptyBanner } from '../page/EmptyBanner';
 import { useEventNavigation } from '../useEventNavigation';
 import { useEventLoading, useIsRangeEmpty, useMonthIndexes } from '../usePageData';
 import { ListItem } from './ListItem';
+import { MonthHeading } from './MonthHeading';
 
 /** After this many days without an event the list waits for a tap, so an empty calendar is not read to 2100. */
 const MAX_EMPTY_DAY_COUNT = 12 * LIST_STEP_DAY_COUNT;
@@ -73,7 +80,12 @@ function EventList({ startDate }: { startDate: Day }) {
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ isFirstOfDay }) => String(isFirstOfDay)}
-      renderItem={({ item }) => <ListItem row={item} isLoaded={isLoaded} />}
+      renderItem={({ item, index }) => (
+        <>
+          {startsNewMonth(rows, index) && <MonthHeading month={getMonth(item.day)} />}
+          <ListItem row={item} isLoaded={isLoaded} />
+        </>
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems: [firstItem] }) => firstItem && followListScroll(firstItem.item.day)}

@@ -11,6 +11,8 @@ import { fontFamilies } from '@/shared/theme/typography';
 import type { MonthMetrics } from './monthMetrics';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+/** Two digits fit today's badge at this share of its height. */
+const TODAY_FONT_SHARE = 0.6;
 
 type Props = { month: Month; cells: MonthCell[]; today: Day | null; metrics: MonthMetrics; onOpenDay(day: Day): void };
 
@@ -19,7 +21,7 @@ export function DateLayer({ month, cells, today, metrics, onOpenDay }: Props) {
   const { colors } = useTheme();
   const { describeDay } = useFormatter();
   const stampsByDay = useStamps((state) => state.stampsByDay);
-  const { cellWidth, cellHeight, numberHeight, scale } = metrics;
+  const { cellWidth, cellHeight, numberHeight, numberFontSize } = metrics;
   const sizeStyle = {
     width: cellWidth,
     height: cellHeight,
@@ -27,15 +29,17 @@ export function DateLayer({ month, cells, today, metrics, onOpenDay }: Props) {
     paddingRight: cellWidth - numberHeight - 2,
     paddingTop: 0.5,
     paddingBottom: cellHeight - numberHeight - 1,
-    fontSize: (numberHeight / scale > 20 ? 14 : 13) * scale,
+    fontSize: numberFontSize,
     lineHeight: numberHeight,
   };
+
+  const todayStyle = { color: colors.onAccent, fontSize: Math.min(numberFontSize, numberHeight * TODAY_FONT_SHARE) };
 
   return cells.map((cell, index) => {
     const { day, holiday, events, column, row } = cell;
     const isInMonth = getMonth(day) === month;
     const dayColor = getDayColorToken(day, holiday !== null);
-    const color = day === today ? colors.onAccent : colors[!isInMonth && dayColor === 'text' ? 'mutedText' : dayColor];
+    const color = colors[!isInMonth && dayColor === 'text' ? 'mutedText' : dayColor];
     return (
       <Text
         key={index}
@@ -53,6 +57,7 @@ export function DateLayer({ month, cells, today, metrics, onOpenDay }: Props) {
           isInMonth ? styles.date : styles.outsideDate,
           sizeStyle,
           { left: column * cellWidth, top: row * cellHeight, color },
+          day === today && todayStyle,
         ]}
       >
         {getDayOfMonth(day)}

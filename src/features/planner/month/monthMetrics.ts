@@ -41,6 +41,7 @@ export function getMonthMetrics(
     cellHeight,
     weekdayHeight,
     numberHeight,
+    numberFontSize: (rokuyoLineHeight > 0 || isCompact ? 13 : 14) * scale,
     rokuyoLineHeight,
     headerHeight,
     laneHeight: Math.min(idealLaneHeight, lanesHeight / laneCount),

@@ -5,7 +5,7 @@ import { getRefillId } from '@/domain/pages/refillId';
 import type { PlannerView } from '@/domain/preferences';
 import { getRefill } from '@/shared/art/refills';
 import { usePreferences } from '@/shared/state/AppContext';
-import { ThemeProvider, usePalette } from '@/shared/theme/ThemeProvider';
+import { PageThemeProvider, usePalette } from '@/shared/theme/ThemeProvider';
 import { radius, shadows } from '@/shared/theme/tokens';
 
 import { DayView } from '../day/DayView';
@@ -18,7 +18,6 @@ import { PageTitle } from './PageTitle';
 
 type Props = { view: PlannerView; /** The page's first day. For the list, its first visible day. */ date: Day };
 
-/** Each page has its own refill's theme, so a change of the app's accent does not re-render it. */
 export function Page({ view, date }: Props) {
   const { paperTop, paperMargin, toolbarHeight, contentHeight } = usePlannerLayout();
   const { paper } = usePalette();
@@ -27,7 +26,7 @@ export function Page({ view, date }: Props) {
   const refill = getRefill(refillId);
 
   return (
-    <ThemeProvider accentColor={refill.accentColor}>
+    <PageThemeProvider accentColor={refill.accentColor}>
       <PageArt refillId={refillId} />
       <PageTitle view={view} date={date} textColor={refill.textColor} />
       <View
@@ -43,7 +42,7 @@ export function Page({ view, date }: Props) {
           {view === 'list' && <ListView />}
         </View>
       </View>
-    </ThemeProvider>
+    </PageThemeProvider>
   );
 }
 

@@ -2,13 +2,17 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import type { RefillId } from '@/domain/pages/refillId';
-import { getRefill } from '@/shared/art/refills';
-import { getArtDimStyle } from '@/shared/theme/artColors';
+import { getRefill, getStatusBarStyle } from '@/shared/art/refills';
+import { getArtDimStyle, isLightScene, STATUS_BAR_SCRIMS, TITLE_DIM_GRADIENT } from '@/shared/theme/artColors';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 
 import { ART, usePlannerLayout } from '../plannerLayout';
 
 const CROSS_FADE_MS = 180;
+const SCRIM_FADE_HEIGHT = 14;
+
+/** On the canvas, centred on the left edge of the title's area, which then lies in its inner half. */
+const TITLE_ELLIPSE = { centerY: 105, radiusX: 420, radiusY: 230 };
 
 /**
  * Draws the refill's top slice against the paper and its bottom slice against the screen's edge. When the refill
@@ -16,8 +20,10 @@ const CROSS_FADE_MS = 180;
  */
 export function PageArt({ refillId }: { refillId: RefillId }) {
   const { scheme } = useTheme();
-  const { artScale, paperTop } = usePlannerLayout();
-  const { background, backgroundColor, skyColor, textColor } = getRefill(refillId);
+  const { artScale, paperTop, titleTop, isCompact } = usePlannerLayout();
+  const refill = getRefill(refillId);
+  const { background, backgroundColor, skyColor, textColor } = refill;
+  const artTop = paperTop - ART.paperTop * artScale;
   const sliceSize = { width: ART.width * artScale, height: ART.sliceHeight * artScale };
   // Without a memory cache, only the three mounted pages hold decoded pictures.
   const imageProps = { source: background, cachePolicy: 'none', transition: CROSS_FADE_MS, alt: '' } as const;
@@ -28,9 +34,30 @@ export function PageArt({ refillId }: { refillId: RefillId }) {
       <Image
         {...imageProps}
         contentPosition="top"
-        style={[styles.slice, sliceSize, { top: paperTop - ART.paperTop * artScale, backgroundColor: skyColor }]}
+        style={[styles.slice, sliceSize, { top: artTop, backgroundColor: skyColor }]}
       />
       {scheme === 'dark' && <View style={[StyleSheet.absoluteFill, getArtDimStyle(textColor)]} />}
+      {scheme === 'dark' && isLightScene(textColor) && (
+        <View
+          style={[
+            styles.titleDim,
+            {
+              left: -TITLE_ELLIPSE.radiusX * artScale,
+              top: artTop + (TITLE_ELLIPSE.centerY - TITLE_ELLIPSE.radiusY) * artScale,
+              width: 2 * TITLE_ELLIPSE.radiusX * artScale,
+              height: 2 * TITLE_ELLIPSE.radiusY * artScale,
+            },
+          ]}
+        />
+      )}
+      {isCompact && (
+        <View
+          style={{
+            height: titleTop + SCRIM_FADE_HEIGHT,
+            backgroundImage: STATUS_BAR_SCRIMS[getStatusBarStyle(refill, scheme)],
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -39,4 +66,5 @@ const styles = StyleSheet.create({
   art: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   slice: { position: 'absolute', right: 0 },
   footer: { bottom: 0 },
+  titleDim: { position: 'absolute', backgroundImage: TITLE_DIM_GRADIENT },
 });

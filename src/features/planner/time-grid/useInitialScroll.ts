@@ -1,11 +1,11 @@
 import { useEffectEvent, useLayoutEffect, useRef, type ComponentRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { MINUTES_PER_HOUR } from '@/domain/dates/instant';
 import { getFirstEventMinute, type DayColumn } from '@/domain/pages/timeGridPage';
 import { usePlanner, useStores } from '@/shared/state/AppContext';
 
-const MINUTES_ABOVE_NOW = 45;
-const MINUTES_ABOVE_EVENT = 15;
+const MIN_MINUTES_ABOVE_NOW = 20;
 
 type Options = { columns: DayColumn[]; showsToday: boolean; isLoaded: boolean; minuteHeight: number };
 
@@ -22,10 +22,11 @@ export function useInitialScroll({ columns, showsToday, isLoaded, minuteHeight }
   );
 
   const scrollToStart = useEffectEvent(() => {
-    const minute =
-      focusMinute === null && showsToday
-        ? device.getState().minuteOfDay - MINUTES_ABOVE_NOW
-        : (focusMinute ?? getFirstEventMinute(columns)) - MINUTES_ABOVE_EVENT;
+    const defaultMinute = showsToday
+      ? device.getState().minuteOfDay - MIN_MINUTES_ABOVE_NOW
+      : getFirstEventMinute(columns);
+    // A whole hour, so that the top edge does not cut a label.
+    const minute = Math.floor((focusMinute ?? defaultMinute) / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
     scrollViewRef.current?.scrollTo({ y: Math.max(0, minute * minuteHeight), animated: false });
   });
 

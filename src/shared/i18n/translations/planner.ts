@@ -33,7 +33,7 @@ const en = {
     storageInvalid: 'A saved setting could not be read, so its default is in use.',
     accessMissing: 'Allow calendar access to see your events.',
     syncWindow: 'Your phone’s sync period may hide older events.',
-    holidaysHidden: 'Holiday calendars are hidden so that holidays show only once. You can change this in Settings.',
+    holidaysHidden: 'Holiday calendars are hidden to avoid duplicates. See Settings.',
   },
 };
 
@@ -51,9 +51,9 @@ const ja: typeof en = {
   stamps: 'スタンプ',
   lunarDate: '旧暦 {{month}}月{{day}}日',
   leapLunarDate: '旧暦 閏{{month}}月{{day}}日',
-  emptyDay: '予定はありません。時間をタップして追加できます。',
+  emptyDay: '予定はありません。\n時間をタップして追加。',
   noEvents: '予定なし',
-  emptyList: 'この30日間に予定はありません。',
+  emptyList: 'この先30日間、\n予定はありません。',
   listEnd: '{{date}}までを表示しています。',
   showLaterDates: 'さらに先を表示',
   jump: { title: '月を選ぶ', previousYear: '前の年', nextYear: '次の年', chooseYear: '年を選ぶ', decade: '{{year}}〜' },
