@@ -35,3 +35,22 @@ export function splitIntoBlocks(text: string, maxLength: number): string[] {
   }
   return blocks;
 }
+
+/** Japanese glyphs are exactly one em wide. The other widths are upper estimates for typical text. */
+function estimateEms(grapheme: string): number {
+  const code = grapheme.charCodeAt(0);
+  if (code < 0x2000 || (code >= 0xff61 && code <= 0xff9f)) return 0.62 * grapheme.length;
+  return grapheme.length > 1 ? 1.3 : 1;
+}
+
+/** Returns the leading whole characters of a Japanese `text` that fit `maxEms`. */
+export function truncateToEms(text: string, maxEms: number): string {
+  let result = '';
+  let usedEms = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    usedEms += estimateEms(grapheme);
+    if (usedEms > maxEms) break;
+    result += grapheme;
+  }
+  return result;
+}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderButtons } from './controls/HeaderButtons';
 import { AddEventButton } from './controls/AddEventButton';
+import { HeaderButtons } from './controls/HeaderButtons';
+import { PagingControl } from './controls/PagingControl';
 import { PlannerStatusBar } from './controls/PlannerStatusBar';
 import { Toolbar } from './controls/Toolbar';
 import { NoticeArea } from './notices/NoticeArea';
@@ -21,6 +22,7 @@ export function PlannerScreen() {
       <View style={[styles.screen, { width: layout.width }]}>
         <PlannerStatusBar />
         <Pager />
+        <PagingControl />
         <HeaderButtons />
         <Toolbar />
         <NoticeArea onHeightChange={setNoticeHeight} />

@@ -75,9 +75,11 @@ test.each([
   expect(getVisiblePage().title).toBe(expectedTitle);
 });
 
-test('a screen reader turns the page with an action of the title', async () => {
+test('a screen reader turns the page with an action', async () => {
   await renderApp();
-  await fireEvent(screen.getByTestId('page-title'), 'accessibilityAction', { nativeEvent: { actionName: 'nextPage' } });
+  await fireEvent(screen.getByRole('adjustable', { name: 'Page' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   expect(getVisiblePage().title).toBe('May 2027');
 });
 

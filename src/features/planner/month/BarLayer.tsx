@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 
 import type { MonthBar } from '@/domain/pages/monthPage';
+import { truncateToEms } from '@/domain/text/characters';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useCalendarColors } from '@/shared/state/useCalendarColors';
 import { containsJapanese, fontFamilies } from '@/shared/theme/typography';
@@ -9,6 +10,7 @@ import { getBarBox } from '../page/barStyle';
 import type { MonthMetrics } from './monthMetrics';
 
 const LANE_GAP = 1;
+const TEXT_INSET = 2.5;
 
 /** Draws each event's title as one text with a background. */
 export function BarLayer({ bars, metrics }: { bars: MonthBar[]; metrics: MonthMetrics }) {
@@ -26,21 +28,22 @@ export function BarLayer({ bars, metrics }: { bars: MonthBar[]; metrics: MonthMe
 
   return bars.map((bar, index) => {
     const { event, title, firstDay, lastDay } = bar.indexedEvent;
-    const text = formatEventTitle(title);
-    const isJapanese = containsJapanese(text);
+    const box = getBarBox(bar, cellWidth);
+    const fullText = formatEventTitle(title);
+    const isJapanese = containsJapanese(fullText);
+    // An ellipsis would take the room of one of a cell's four kanji, so Japanese is cut without one.
+    const text = isJapanese ? truncateToEms(fullText, (box.width - TEXT_INSET) / japaneseStyle.fontSize) : fullText;
     const { fill, onFill, tint, onTint } = getCalendarColors(event.calendarId);
     const isFilled = event.schedule.allDay || firstDay !== lastDay;
     const top = bar.row * cellHeight + headerHeight + bar.lane * laneHeight;
     return (
       <Text
         key={index}
-        // An ellipsis would take the room of one of a cell's four kanji. Japanese wraps instead, and the bar's height
-        // hides the second line, so no glyph is cut.
-        numberOfLines={isJapanese ? undefined : 1}
+        numberOfLines={1}
         allowFontScaling={false}
         style={[
           isJapanese ? japaneseStyle : latinStyle,
-          getBarBox(bar, cellWidth),
+          box,
           { top, backgroundColor: isFilled ? fill : tint, color: isFilled ? onFill : onTint },
         ]}
       >
@@ -51,5 +54,5 @@ export function BarLayer({ bars, metrics }: { bars: MonthBar[]; metrics: MonthMe
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', paddingLeft: 2.5, overflow: 'hidden', includeFontPadding: false },
+  bar: { position: 'absolute', paddingLeft: TEXT_INSET, overflow: 'hidden', includeFontPadding: false },
 });

@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 import { DAYS_PER_WEEK } from '@/domain/dates/day';
 import { MAX_TITLES_PER_CELL, MONTH_ROW_COUNT } from '@/domain/pages/monthPage';
 import type { Language } from '@/domain/preferences';
@@ -32,7 +34,9 @@ export function getMonthMetrics(
 
   // A row always has room for one title. If six such rows do not fit, the grid scrolls.
   const fittedHeight = (contentHeight - weekdayHeight) / MONTH_ROW_COUNT;
-  const cellHeight = Math.max(fittedHeight, headerHeight + idealLaneHeight + footerHeight);
+  const minHeight = headerHeight + idealLaneHeight + footerHeight;
+  // Whole pixels, because Android rounds each line of the rokuyo columns up to one.
+  const cellHeight = Math.floor(Math.max(fittedHeight, minHeight) * PixelRatio.get()) / PixelRatio.get();
   const lanesHeight = cellHeight - headerHeight - footerHeight;
   const laneCount = Math.min(Math.floor(lanesHeight / (idealLaneHeight * MIN_LANE_SHRINK)), MAX_LANE_COUNT);
 
@@ -48,7 +52,7 @@ export function getMonthMetrics(
     footerHeight,
     laneCount,
     isRokuyoInline,
-    isScrollable: cellHeight > fittedHeight,
+    isScrollable: minHeight > fittedHeight,
     scale,
     /** "Butsumetsu" fills the cell at this size, so it cannot follow the font scale. */
     romanisedFontSize: 8.5 * widthScale,

@@ -1,14 +1,13 @@
 import Feather from '@expo/vector-icons/Feather';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { getMonth, getMonthNumber, type Day } from '@/domain/dates/day';
-import { getPageStart } from '@/domain/pages/paging';
 import { getTitleDay } from '@/domain/pages/refillId';
 import type { PlannerView } from '@/domain/preferences';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
-import { usePreferences, useStores } from '@/shared/state/AppContext';
+import { usePreferences } from '@/shared/state/AppContext';
 import { DIMMED_TITLE_COLOR } from '@/shared/theme/artColors';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { fontFamilies, getFontFamily } from '@/shared/theme/typography';
@@ -28,7 +27,6 @@ type Props = { view: PlannerView; date: Day; textColor: string };
 /** The title sits on the art in an area of fixed size, so it does not follow the font scale. */
 export function PageTitle({ view, date, textColor }: Props) {
   const { t } = useTranslation();
-  const { planner } = useStores();
   const { formatMonthName, formatYearMonth } = useFormatter();
   const { isCompact, titleTop } = usePlannerLayout();
   const { scheme } = useTheme();
@@ -43,24 +41,12 @@ export function PageTitle({ view, date, textColor }: Props) {
   const color = scheme === 'dark' ? DIMMED_TITLE_COLOR : textColor;
   const sizes = SIZES[isCompact ? 'compact' : 'regular'];
 
-  const pagingActions = [
-    { name: 'previousPage', label: t('planner.previousPage') },
-    { name: 'nextPage', label: t('planner.nextPage') },
-  ];
-
-  function turnPage({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-    if (view === 'list' || !pagingActions.some(({ name }) => name === actionName)) return;
-    planner.getState().showDate(getPageStart(view, date, actionName === 'nextPage' ? 1 : -1, weekStart));
-  }
-
   return (
     <>
       <PageButton
         testID="page-title"
         label={formatYearMonth(month)}
         accessibilityHint={t('planner.jump.title')}
-        accessibilityActions={view === 'list' ? undefined : pagingActions}
-        onAccessibilityAction={turnPage}
         onPress={() => setJumpSheetOpen(true)}
         style={[styles.title, { left: sizes.left, top: titleTop + sizes.top }]}
       >

@@ -21,7 +21,8 @@ export function PageSlot({
   const latestPage = <SlidingPage view={view} date={date} position={position} scrollPosition={scrollPosition} />;
   const deferredPage = useDeferredValue<typeof latestPage | null>(latestPage, null);
   return (
-    <View aria-hidden={!isCurrent} style={isCurrent ? styles.currentSlot : styles.otherSlot}>
+    // Without `collapsable`, each turn would flatten one slot and rebuild another.
+    <View collapsable={false} aria-hidden={!isCurrent} style={isCurrent ? styles.currentSlot : styles.otherSlot}>
       {isCurrent ? latestPage : deferredPage}
     </View>
   );
