@@ -11,6 +11,10 @@ export const getContrast = (first: string, second: string) => colord(first).cont
 /** `ratio` is the share of `overlay`, from 0 to 1. */
 export const mixColors = (base: string, overlay: string, ratio: number) => colord(base).mix(overlay, ratio).toHex();
 
+/** Keeps the hue and saturation. A mix with the warm light paper would turn a blue tint grey. */
+export const setLightness = (color: string, lightness: number) =>
+  colord({ ...colord(color).toHsl(), l: lightness }).toHex();
+
 /** Keeps the hue of `color` and moves its lightness away from `background` until the contrast is `minContrast`. */
 export function ensureContrast(color: string, background: string, minContrast = MIN_TEXT_CONTRAST): string {
   const hsl = colord(color).toHsl();

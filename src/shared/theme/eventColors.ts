@@ -1,6 +1,4 @@
-import { colord } from 'colord';
-
-import { ensureContrast, mixColors } from './contrast';
+import { ensureContrast, mixColors, setLightness } from './contrast';
 import { palettes, type ColorScheme } from './theme';
 
 export type EventColors = {
@@ -22,11 +20,8 @@ function createEventColors(calendarColor: string, scheme: ColorScheme): EventCol
   const { paper, text } = palettes[scheme];
   // A white or black calendar would otherwise vanish on the paper.
   const stripe = ensureContrast(calendarColor, paper, MIN_STRIPE_CONTRAST);
-  // A mix with the warm light paper would turn blue to grey, so light backgrounds only raise the lightness.
   const getBackground = (kind: 'tint' | 'fill') =>
-    scheme === 'light'
-      ? colord({ ...colord(stripe).toHsl(), l: LIGHTNESS[kind] }).toHex()
-      : mixColors(paper, stripe, DARK_MIX_RATIOS[kind]);
+    scheme === 'light' ? setLightness(stripe, LIGHTNESS[kind]) : mixColors(paper, stripe, DARK_MIX_RATIOS[kind]);
   const tint = getBackground('tint');
   const fill = getBackground('fill');
   return {

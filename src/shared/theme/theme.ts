@@ -1,4 +1,4 @@
-import { ensureContrast, mixColors } from './contrast';
+import { ensureContrast, mixColors, setLightness } from './contrast';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -55,24 +55,29 @@ export type ColorToken = keyof ThemeColors;
 
 export type Theme = { scheme: ColorScheme; colors: ThemeColors };
 
-const TINT_RATIO = { light: 0.1, dark: 0.14 };
+const LIGHT_TINT_LIGHTNESS = 94;
+const DARK_TINT_RATIO = 0.14;
 const DARK_ACCENT_CONTRAST = 6.5;
 
 function createTheme(scheme: ColorScheme, accentColor: string): Theme {
   const palette = palettes[scheme];
   const baseAccent = scheme === 'dark' ? ensureContrast(accentColor, palette.paper, DARK_ACCENT_CONTRAST) : accentColor;
-  const accentTint = mixColors(palette.paper, baseAccent, TINT_RATIO[scheme]);
+  const accentTint =
+    scheme === 'dark'
+      ? mixColors(palette.paper, baseAccent, DARK_TINT_RATIO)
+      : setLightness(baseAccent, LIGHT_TINT_LIGHTNESS);
+  // These two surfaces are the closest to the text in lightness.
+  const makeReadable = (color: string) => ensureContrast(ensureContrast(color, accentTint), palette.subtle);
   return {
     scheme,
     colors: {
       ...palette,
-      accent: ensureContrast(baseAccent, accentTint),
+      accent: makeReadable(baseAccent),
       accentTint,
       accentOnInverse: ensureContrast(accentColor, palette.inverse, DARK_ACCENT_CONTRAST),
-      // These are also drawn on the tint: in today's cell and in the view switcher.
-      mutedText: ensureContrast(palette.mutedText, accentTint),
-      sunday: ensureContrast(palette.sunday, accentTint),
-      saturday: ensureContrast(palette.saturday, accentTint),
+      mutedText: makeReadable(palette.mutedText),
+      sunday: makeReadable(palette.sunday),
+      saturday: makeReadable(palette.saturday),
     },
   };
 }

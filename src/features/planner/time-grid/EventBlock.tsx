@@ -15,11 +15,11 @@ const TEXT_SIZES = {
   week: { title: 10, titleLine: 12.5, detail: 0, detailLine: 0, verticalPadding: 2 },
 };
 
-const NARROW_DAY_WIDTH = 45;
+const NARROW_BLOCK_WIDTH = 42;
 const NARROW_TITLE_SIZE = 8.5;
 
-/** Below this width a block has no room for its stripe beside one glyph. */
-const MIN_STRIPED_WIDTH = 20;
+/** Below this width a block narrows its stripe to leave room for the title. */
+const MIN_STRIPED_WIDTH = 26;
 
 type Props = {
   day: Day;
@@ -50,7 +50,7 @@ export function EventBlock({ day, block, dayIndex, metrics, onPress }: Props) {
   // A Latin word that is too long for a full-width block ends in an ellipsis instead of breaking across lines.
   const keepsWordsWhole = !containsJapanese(title) && block.columnSpan === block.columnCount;
   const titleLineCount = keepsWordsWhole ? Math.min(fittedLineCount, title.split(' ').length) : fittedLineCount;
-  const titleSize = variant === 'week' && metrics.dayWidth < NARROW_DAY_WIDTH ? NARROW_TITLE_SIZE : sizes.title;
+  const titleSize = variant === 'week' && box.width < NARROW_BLOCK_WIDTH ? NARROW_TITLE_SIZE : sizes.title;
   const getTextStyle = (text: string, size: number, line: number, weight: 'regular' | 'semibold') => ({
     color: onTint,
     fontFamily: getFontFamily(text, weight),
