@@ -89,8 +89,8 @@ function applyInput(row: EventRow, input: EventInput): EventRow {
 /** expo-calendar's legacy module and `ExpoCalendar.listEvents` over Android's calendar provider. */
 export class AndroidSimulator extends SimulatedDevice {
   readonly platform = 'android';
-  /** What cancelling an occurrence does to a series that has no sync id. Providers differ. */
-  unsyncedCancellationEffect: 'none' | 'hideSeries' = 'none';
+  /** What a cancellation does to the listing of a series that has no sync id. AOSP's provider hides the series. */
+  unsyncedCancellationEffect: 'none' | 'hideSeries' = 'hideSeries';
   /** A null column in any calendar row makes the module reject the whole list. */
   hasNullCalendarColumn = false;
   /** Counts the property reads on class API events, each of which is a native call. */
@@ -139,20 +139,28 @@ export class AndroidSimulator extends SimulatedDevice {
       // An interrupted update has deleted the alarms and not yet inserted them again.
       const alarms = this.getFailureMode() ? [] : input.alarms;
       if (row) this.saveRow(applyInput(row, { ...input, alarms }));
-      if (input.startDate) this.hiddenSeriesIds.delete(id);
+      if (input.startDate && input.recurrenceRule) this.hiddenSeriesIds.delete(id);
       return id;
     }),
     deleteEventAsync: this.defineCall('deleteEventAsync', (id: string, options?: OccurrenceOptions) => {
       if (options?.instanceStartDate) return this.cancelOccurrence(id, parseNativeDate(options.instanceStartDate));
-      if (!this.findRow(id)) throw new Error(`Event with id '${id}' could not be deleted`);
+      const row = this.findRow(id);
+      if (!row) throw new Error(`Event with id '${id}' could not be deleted`);
+      // Deleting a recurring row makes the provider expand all series again.
+      if (isSeriesRow(row)) this.hiddenSeriesIds.clear();
       this.removeRow(id);
     }),
     editEventInCalendarAsync: this.defineCall('editEventInCalendarAsync', () => ({ action: 'done' })),
   };
 
-  /** Gives every row a sync id, as an upload does. */
+  /** Gives every row a sync id, as an upload does. Stored cancellations then take effect. */
   completeSync(): void {
     this.rows = this.rows.map((row) => ({ ...row, hasSyncId: true }));
+    this.hiddenSeriesIds.clear();
+  }
+
+  private hasSyncId({ calendarId, hasSyncId }: EventRow): boolean {
+    return hasSyncId && !this.calendars.find(({ id }) => id === calendarId)?.source?.isLocalAccount;
   }
 
   private listInstances(calendarIds: string[], startDate: Date, endDate: Date): Instance[] {
@@ -164,7 +172,7 @@ export class AndroidSimulator extends SimulatedDevice {
       .filter(({ status, originalId }) => status !== 'canceled' || originalId === null)
       .flatMap((row) => {
         const replacedStarts = this.rows
-          .filter((other) => other.originalId === row.id)
+          .filter((other) => other.originalId === row.id && this.hasSyncId(row))
           .map((other) => other.originalStart);
         return listStarts(row, endDate.getTime())
           .filter((start) => !replacedStarts.includes(start))
@@ -191,14 +199,10 @@ export class AndroidSimulator extends SimulatedDevice {
   /** Reports success whether or not the occurrence was cancelled. */
   private cancelOccurrence(id: string, originalStart: number): void {
     const row = this.findRow(id);
-    if (!row || !isSeriesRow(row)) return;
+    if (!row?.rule) return;
     const { calendarId } = row;
-    const isLocal = this.calendars.find((calendar) => calendar.id === calendarId)?.source?.isLocalAccount;
-    if (row.hasSyncId && !isLocal) {
-      const dates = { start: originalStart, end: originalStart };
-      this.saveRow({ id: this.createId(), calendarId, ...dates, status: 'canceled', originalId: id, originalStart });
-    } else if (this.unsyncedCancellationEffect === 'hideSeries') {
-      this.hiddenSeriesIds.add(id);
-    }
+    const dates = { start: originalStart, end: originalStart };
+    this.saveRow({ id: this.createId(), calendarId, ...dates, status: 'canceled', originalId: id, originalStart });
+    if (!this.hasSyncId(row) && this.unsyncedCancellationEffect === 'hideSeries') this.hiddenSeriesIds.add(id);
   }
 }

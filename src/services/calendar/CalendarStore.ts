@@ -40,7 +40,7 @@ export class EventNotFoundError extends Error {}
 /** A write found that only the system's calendar app can make this change without loss. Nothing was written. */
 export class SystemAppRequiredError extends Error {}
 
-/** A write of several steps stopped and could not be rolled back. A duplicate or a part of the change can remain. */
+/** A write did not take full effect and could not be rolled back. A duplicate or a part of the change can remain. */
 export class IncompleteWriteError extends Error {}
 
 /** The device's calendars. A write that rejects has left the events as they were, except for `IncompleteWriteError`. */

@@ -63,9 +63,9 @@ export function isFirstOccurrence({ row, event }: AndroidTarget): boolean {
   return getRawDate(row.startDate) === event.rawStartDate;
 }
 
-/** An exception is linked to its series by a sync id, which the events of a local calendar do not have. */
-export function canHaveExceptions({ calendar }: AndroidTarget): boolean {
-  return !calendar.source?.isLocalAccount;
+/** The provider links an exception by a sync id, which a local calendar lacks, and refuses one without an RRULE. */
+export function canHaveExceptions({ calendar, row }: AndroidTarget): boolean {
+  return !calendar.source?.isLocalAccount && Boolean(row.recurrenceRule);
 }
 
 /** The library rejects when a guest has no name, so a failed lookup counts as having guests. */

@@ -1,17 +1,14 @@
 // Android has no transaction across library calls. A sequence therefore creates its copy first and removes the
-// original last, and deletes the copy again only after a read has shown that the original is still there.
-import { addDays } from '@/domain/dates/day';
-import { getLocalDay, type Instant } from '@/domain/dates/instant';
+// original last, and deletes the copy again only when the original is known to stay.
+import type { Instant } from '@/domain/dates/instant';
 
 import { IncompleteWriteError, SystemAppRequiredError } from '../CalendarStore';
-import { formatInstant, getRawDate } from '../eventMapping';
 import { findLibraryEvent, retryOnce } from '../libraryCalls';
-import type { AndroidContext, AndroidTarget } from './AndroidContext';
-import { DAYS_PER_13_MONTHS } from './classification';
-import { areStartsEqual, listSeries } from './reading';
-import { createRetainedInput, updateRow } from './rows';
+import type { AndroidContext } from './AndroidContext';
+import { areStartsEqual } from './reading';
 
-type RemovalOutcome = 'removed' | 'unchanged' | 'unexpected';
+/** `deferred`: the original is still listed, but the provider may have stored the removal and can apply it later. */
+type RemovalOutcome = 'removed' | 'unchanged' | 'deferred' | 'unexpected';
 
 /** The last step of a sequence, and the read that shows its effect. */
 export type Removal = { remove(): Promise<unknown>; getOutcome(): Promise<RemovalOutcome> };
@@ -46,37 +43,5 @@ export function createRowRemoval({ library }: AndroidContext, id: string): Remov
   return {
     remove: () => library.deleteEventAsync(id),
     getOutcome: async () => ((await findLibraryEvent(library, id)) ? 'unchanged' : 'removed'),
-  };
-}
-
-/** Prepares to cancel the occurrences at `starts`. The library reports success whatever the provider did. */
-export async function prepareCancellation(
-  context: AndroidContext,
-  { row }: AndroidTarget,
-  starts: Instant[],
-): Promise<Removal> {
-  const range = {
-    firstDay: addDays(getLocalDay(Math.min(...starts)), -DAYS_PER_13_MONTHS),
-    lastDay: addDays(getLocalDay(Math.max(...starts)), DAYS_PER_13_MONTHS),
-  };
-  const listStarts = async () => (await listSeries(context, row, range)).starts;
-  const originalStarts = await listStarts();
-  const expectedStarts = originalStarts.filter((start) => !starts.includes(start));
-  return {
-    async remove() {
-      // Latest first, so that the selected occurrence still exists for a retry if the sequence stops.
-      for (const start of [...starts].reverse()) {
-        await retryOnce(() => context.library.deleteEventAsync(row.id, { instanceStartDate: formatInstant(start) }));
-      }
-    },
-    async getOutcome() {
-      let listedStarts = await listStarts();
-      if (expectedStarts.some((start) => !listedStarts.includes(start))) {
-        // An exception to a series with no sync id can hide the series. Writing its own start expands it again.
-        await updateRow(context, row.id, { ...createRetainedInput(row), startDate: getRawDate(row.startDate) });
-        listedStarts = await listStarts();
-      }
-      return compareStarts(listedStarts, originalStarts, expectedStarts);
-    },
   };
 }
