@@ -44,6 +44,8 @@ export function DateLayer({ month, cells, today, metrics, onOpenDay }: Props) {
       <Text
         key={index}
         testID={`date-cell-${day}`}
+        // On Android, a text without `onPress` is not focusable by default.
+        accessible
         role="button"
         aria-label={describeDay(
           cell,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { createAllDayEvent, createTimedEvent } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
@@ -30,6 +30,21 @@ test.each([
   const drawnCount = getVisiblePage().findDrawnTexts(/^Event \d$/).length;
   expect(drawnCount).toBeGreaterThan(0);
   expect(getVisiblePage().findDrawnTexts(`+${5 - drawnCount}`)).toHaveLength(1);
+});
+
+test('a cell is focusable', async () => {
+  await renderApp();
+  expect(screen.getByTestId('date-cell-2027-04-20')).toHaveProp('accessible', true);
+});
+
+test('a line of rokuyo is as many pixels high as a cell after Android has rounded it up', async () => {
+  const pixelRatio = 2.625;
+  const getPixelRatio = jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+  await renderApp({ window: { width: 411, height: 866 } });
+  getPixelRatio.mockRestore();
+  const cellHeight = StyleSheet.flatten(screen.getByTestId('date-cell-2027-04-20').props.style).height;
+  const { lineHeight } = StyleSheet.flatten(getVisiblePage().findDrawnTexts(/Butsumetsu/)[0].props.style);
+  expect(Math.ceil(Math.fround(Math.fround(lineHeight) * pixelRatio))).toBe(Math.round(cellHeight * pixelRatio));
 });
 
 test('a multi-day event is one bar across its days', async () => {

@@ -10,6 +10,8 @@ import type { MonthMetrics } from './monthMetrics';
 
 const COLUMNS = Array.from({ length: DAYS_PER_WEEK }, (_, column) => column);
 const TEXT_INSET = 3;
+// Android converts a line height to pixels in single precision and rounds up, which can add a pixel to every row.
+const ROUNDING_TOLERANCE = 0.01;
 
 /** Draws a column's rokuyo as one text whose line height is the cell's height: 7 native views in place of 42. */
 export function RokuyoLayer({ cells, metrics }: { cells: MonthCell[]; metrics: MonthMetrics }) {
@@ -22,7 +24,7 @@ export function RokuyoLayer({ cells, metrics }: { cells: MonthCell[]; metrics: M
   const columnStyle = {
     ...styles.column,
     top: centerY - cellHeight / 2,
-    lineHeight: cellHeight,
+    lineHeight: cellHeight - ROUNDING_TOLERANCE,
     fontSize: language === 'ja' ? (isRokuyoInline ? 9 : 8) * scale : romanisedFontSize,
     fontFamily: families.regular,
     color: colors.mutedText,
