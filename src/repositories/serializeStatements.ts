@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/domain/createTaskQueue';
+
 import type { SqlDatabase } from './database';
 
 /**
@@ -5,15 +7,7 @@ import type { SqlDatabase } from './database';
  * separate native calls, so without this an earlier write could overwrite a later one.
  */
 export function serializeStatements(database: SqlDatabase): SqlDatabase {
-  let lastStatement: Promise<unknown> = Promise.resolve();
-
-  function enqueueStatement<Result>(runStatement: () => Promise<Result>): Promise<Result> {
-    const result = lastStatement.then(runStatement);
-    // The caller receives a rejection through `result`. Later statements still run.
-    lastStatement = result.catch(() => undefined);
-    return result;
-  }
-
+  const enqueueStatement = createTaskQueue();
   return {
     execAsync: (sql) => enqueueStatement(() => database.execAsync(sql)),
     runAsync: (sql, parameters) => enqueueStatement(() => database.runAsync(sql, parameters)),

@@ -13,6 +13,7 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 export type WeekStart = 'mon' | 'sun';
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 /** The days that the planner can show. */
 export const SUPPORTED_RANGE: DayRange = { firstDay: '1900-01-01', lastDay: '2100-12-31' };
@@ -31,6 +32,9 @@ export const getYear = (date: Day | Month) => Number(date.slice(0, 4));
 export const getMonthNumber = (date: Day | Month) => Number(date.slice(5, 7));
 export const getDayOfMonth = (day: Day) => Number(day.slice(8, 10));
 export const getMonth = (day: Day) => day.slice(0, 7) as Month;
+
+export const MIN_YEAR = getYear(SUPPORTED_RANGE.firstDay);
+export const MAX_YEAR = getYear(SUPPORTED_RANGE.lastDay);
 
 /** Returns the epoch milliseconds of midnight UTC on `day`. */
 export function getUtcMidnight(day: Day): number {

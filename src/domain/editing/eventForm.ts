@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates/instant';
 import type { CalendarEvent, Schedule, TimedSchedule } from '../events/calendarEvent';
 import type { AlarmOffset } from '../events/eventChanges';
 import {
-  createTimedSchedule,
+  createDefaultSchedule,
   getBoundaryDay,
   moveScheduleToDay,
   toAllDaySchedule,
@@ -62,7 +62,7 @@ export function fillFromEvent(form: EventForm, event: CalendarEvent): EventForm 
 type NewFormOptions = { day: Day; minuteOfDay: number; calendarId: string; defaultAlarms: DefaultAlarms };
 
 export function createNewForm({ day, minuteOfDay, calendarId, defaultAlarms }: NewFormOptions): EventForm {
-  const schedule = createTimedSchedule(day, minuteOfDay);
+  const schedule = createDefaultSchedule(day, minuteOfDay);
   const texts = { title: '', location: '', notes: '' };
   return setSchedule(
     { ...texts, schedule, lastTimedSchedule: schedule, calendarId, alarmOffsets: [], defaultAlarms },
@@ -75,7 +75,7 @@ export function createEditForm(event: CalendarEvent, alarmOffsets: AlarmOffset[]
   return {
     title,
     schedule,
-    lastTimedSchedule: schedule.allDay ? createTimedSchedule(schedule.startDate, DEFAULT_START_MINUTE) : schedule,
+    lastTimedSchedule: schedule.allDay ? createDefaultSchedule(schedule.startDate, DEFAULT_START_MINUTE) : schedule,
     calendarId,
     location: event.location ?? '',
     notes: event.notes ?? '',

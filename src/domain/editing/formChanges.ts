@@ -1,3 +1,4 @@
+import { areSchedulesEqual } from '../events/calendarEvent';
 import type { EventChanges, NewEvent } from '../events/eventChanges';
 import type { EventForm } from './eventForm';
 
@@ -16,13 +17,11 @@ export function toNewEvent({ title, schedule, calendarId, location, notes, alarm
 export function getFormChanges(initialForm: EventForm, form: EventForm): EventChanges {
   const initial = toNewEvent(initialForm);
   const { title, schedule, calendarId, location, notes, alarmOffsets } = toNewEvent(form);
-  const isScheduleChanged =
-    schedule.startDate !== initial.schedule.startDate || schedule.endDate !== initial.schedule.endDate;
   const addedOffsets = alarmOffsets.filter((offset) => !initial.alarmOffsets.includes(offset));
   const removedOffsets = initial.alarmOffsets.filter((offset) => !alarmOffsets.includes(offset));
   return {
     ...(title !== initial.title && { title }),
-    ...(isScheduleChanged && { schedule }),
+    ...(!areSchedulesEqual(schedule, initial.schedule) && { schedule }),
     ...(calendarId !== initial.calendarId && { calendarId }),
     ...(location !== initial.location && { location }),
     ...(notes !== initial.notes && { notes }),

@@ -7,7 +7,7 @@ export type Boundary = 'startDate' | 'endDate';
 
 const DEFAULT_DURATION_MS = 60 * MILLISECONDS_PER_MINUTE;
 
-export function createTimedSchedule(day: Day, minuteOfDay: number): TimedSchedule {
+export function createDefaultSchedule(day: Day, minuteOfDay: number): TimedSchedule {
   const startDate = createInstant(day, minuteOfDay);
   return { allDay: false, startDate, endDate: startDate + DEFAULT_DURATION_MS };
 }

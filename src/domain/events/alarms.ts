@@ -2,10 +2,10 @@ import { MINUTES_PER_DAY } from '../dates/instant';
 import type { AlarmOffset } from './eventChanges';
 
 /** At the start, 5, 10, 15 and 30 minutes, 1 and 2 hours, and 1 day before. */
-export const TIMED_ALARM_OFFSETS: readonly AlarmOffset[] = [0, 5, 10, 15, 30, 60, 120, 1440];
+const TIMED_ALARM_OFFSETS: readonly AlarmOffset[] = [0, 5, 10, 15, 30, 60, 120, 1440];
 
 /** 09:00 on the day, 21:00 and 09:00 the day before, and 09:00 two days and one week before. */
-export const ALL_DAY_ALARM_OFFSETS: readonly AlarmOffset[] = [-540, 180, 900, 2340, 9540];
+const ALL_DAY_ALARM_OFFSETS: readonly AlarmOffset[] = [-540, 180, 900, 2340, 9540];
 
 export const getAlarmPresets = (isAllDay: boolean) => (isAllDay ? ALL_DAY_ALARM_OFFSETS : TIMED_ALARM_OFFSETS);
 

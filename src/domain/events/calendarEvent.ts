@@ -34,6 +34,10 @@ export type CalendarEvent = {
   recurrence: Recurrence | null;
 };
 
+export function areSchedulesEqual(first: Schedule, second: Schedule): boolean {
+  return first.startDate === second.startDate && first.endDate === second.endDate;
+}
+
 /** Returns the local days that `schedule` overlaps. An end at midnight does not reach the next day. */
 export function getScheduleRange(schedule: Schedule): DayRange {
   if (schedule.allDay) return { firstDay: schedule.startDate, lastDay: schedule.endDate };

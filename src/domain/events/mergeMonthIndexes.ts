@@ -1,5 +1,5 @@
 import type { Month } from '../dates/day';
-import type { CalendarEvent } from './calendarEvent';
+import { areSchedulesEqual, type CalendarEvent } from './calendarEvent';
 import type { MonthIndex, MonthIndexes } from './eventIndex';
 
 function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined): boolean {
@@ -9,8 +9,7 @@ function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined)
     first.title === second.title &&
     first.location === second.location &&
     first.notes === second.notes &&
-    first.schedule.startDate === second.schedule.startDate &&
-    first.schedule.endDate === second.schedule.endDate &&
+    areSchedulesEqual(first.schedule, second.schedule) &&
     JSON.stringify(first.recurrence) === JSON.stringify(second.recurrence)
   );
 }

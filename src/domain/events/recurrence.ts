@@ -7,18 +7,17 @@ import {
   getMonthNumber,
   getYear,
   isDay,
+  MONTHS_PER_YEAR,
   type Day,
 } from '../dates/day';
 import { createInstant, getLocalDay, getMinuteOfDay, MILLISECONDS_PER_MINUTE, type Instant } from '../dates/instant';
 
-export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 
 export type Frequency = (typeof FREQUENCIES)[number];
 
 /** A recurrence rule with no BY parts and no end. */
 export type PlainRule = { frequency: Frequency; interval: number };
-
-const MONTHS_PER_YEAR = 12;
 
 export function isFrequency(value: unknown): value is Frequency {
   return FREQUENCIES.some((frequency) => frequency === value);

@@ -1,7 +1,13 @@
 import { addMonths, getMonthRange } from '../dates/calendarArithmetic';
-import { areRangesOverlapping, clampDay, SUPPORTED_RANGE, type DayRange, type Month } from '../dates/day';
+import {
+  areRangesOverlapping,
+  clampDay,
+  MONTHS_PER_YEAR,
+  SUPPORTED_RANGE,
+  type DayRange,
+  type Month,
+} from '../dates/day';
 
-const MONTHS_PER_YEAR = 12;
 const EXTENSION_FACTOR = 3;
 
 export type SearchPeriod = DayRange & {

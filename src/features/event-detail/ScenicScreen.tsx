@@ -4,33 +4,32 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getRefill } from '@/shared/art/refills';
+import { getRefill, getStatusBarStyle } from '@/shared/art/refills';
 import { BackButton } from '@/shared/components/ScreenHeader';
 import { useRefillId } from '@/shared/state/useRefillId';
 import { getArtDimStyle } from '@/shared/theme/artColors';
 import { useTheme } from '@/shared/theme/ThemeProvider';
-import { MAX_CONTENT_WIDTH, radius, shadows, spacing } from '@/shared/theme/tokens';
+import { COMPACT_HEIGHT, MAX_CONTENT_WIDTH, radius, shadows, spacing } from '@/shared/theme/tokens';
 
 /** The part of a refill's canvas that holds the scene, and the height of it that the mascots need. */
 const SCENE = { width: 390, height: 212, mascotHeight: 135 };
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** A panel below the scene of the planner's visible refill, with a back button. */
 export function ScenicScreen({ children }: { children: ReactNode }) {
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const { background, skyColor, statusBarStyle, textColor } = getRefill(useRefillId());
+  const refill = getRefill(useRefillId());
+  const { background, skyColor, textColor } = refill;
   const scale = Math.min(window.width, MAX_CONTENT_WIDTH) / SCENE.width;
   const sceneHeight =
-    window.height < COMPACT_WINDOW_HEIGHT
+    window.height < COMPACT_HEIGHT
       ? SCENE.mascotHeight * scale
       : Math.min(SCENE.height * scale, insets.top + SCENE.mascotHeight * scale);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
-      <StatusBar style={scheme === 'light' && statusBarStyle === 'dark' ? 'dark' : 'light'} />
+      <StatusBar style={getStatusBarStyle(refill, scheme)} />
       <View style={styles.column}>
         <View aria-hidden style={[styles.scene, { height: sceneHeight + radius.sheet, backgroundColor: skyColor }]}>
           <Image

@@ -3,11 +3,10 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Illustration } from '@/shared/components/Illustration';
-import { spacing } from '@/shared/theme/tokens';
+import { COMPACT_HEIGHT, spacing } from '@/shared/theme/tokens';
 
 export const GUIDE_TOPICS = ['swipe', 'views', 'today', 'calendars', 'holidays', 'sync-window'] as const;
 
-const COMPACT_HEIGHT = 700;
 const ART_WIDTHS = { regular: 330, compact: 236 };
 
 export function TopicPage({ topic }: { topic: (typeof GUIDE_TOPICS)[number] }) {

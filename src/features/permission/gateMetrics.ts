@@ -1,12 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH } from '@/shared/theme/tokens';
+import { COMPACT_HEIGHT, MAX_CONTENT_WIDTH } from '@/shared/theme/tokens';
 
 /** Positions on the canvas of the `permission-gate` illustration. */
 const ART = { width: 390, sheetTop: 372, mascotsTop: 225 };
-
-const COMPACT_HEIGHT = 700;
 
 /** The height that the sheet's text and buttons need at a font scale of 1. */
 const SHEET_HEIGHTS = { regular: 430, compact: 360 };

@@ -2,13 +2,12 @@ import { createContext, use } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
+import { COMPACT_HEIGHT, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '@/shared/theme/typography';
 
 /** Positions on a refill's canvas. */
 export const ART = { width: 390, paperTop: 212, sliceHeight: 300, mascotHeight: 135 } as const;
 
-const COMPACT_HEIGHT = 700;
 const NARROW_WIDTH = 360;
 const MIN_TOP_INSET = 20;
 

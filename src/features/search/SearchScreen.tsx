@@ -19,7 +19,7 @@ import { IncompleteNotice } from './IncompleteNotice';
 import { PeriodBar } from './PeriodBar';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
-import { useAnnouncement } from './useAnnouncement';
+import { useDelayedAnnouncement } from './useDelayedAnnouncement';
 import { useEmptyState } from './useEmptyState';
 import { useSearchEntries } from './useSearchEntries';
 
@@ -64,7 +64,7 @@ function SearchResults({ query, canSearch }: { query: string; canSearch: boolean
     ? t('search.incomplete')
     : t('search.resultCount', { resultCount: matches.length });
   const isSettled = !status.isLoading && (hasQuery || status.hasFailed);
-  useAnnouncement(isSettled ? (hasMatches ? resultMessage : emptyState.message) : null);
+  useDelayedAnnouncement(isSettled ? (hasMatches ? resultMessage : emptyState.message) : null);
 
   return (
     <>

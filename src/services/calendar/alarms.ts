@@ -1,3 +1,4 @@
+import { sortAlarmOffsets } from '@/domain/events/alarms';
 import type { AlarmOffset, EventChanges } from '@/domain/events/eventChanges';
 
 import type { LibraryAlarm } from './CalendarLibrary';
@@ -34,7 +35,7 @@ export function summarizeAlarms(storedAlarms: LibraryAlarm[] | null | undefined,
   const alarms = storedAlarms ?? [];
   const offsets = alarms.map(encoding.getOffset).filter((offset) => offset !== null);
   return {
-    alarmOffsets: [...new Set(offsets)].sort((first, second) => first - second),
+    alarmOffsets: sortAlarmOffsets(offsets),
     otherAlarmCount: alarms.length - offsets.length,
   };
 }

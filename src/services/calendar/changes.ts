@@ -1,11 +1,7 @@
-import type { CalendarEvent, Schedule } from '@/domain/events/calendarEvent';
+import { areSchedulesEqual, type CalendarEvent } from '@/domain/events/calendarEvent';
 import type { EventChanges } from '@/domain/events/eventChanges';
 
 import type { EventInput } from './CalendarLibrary';
-
-export function areSchedulesEqual(first: Schedule, second: Schedule): boolean {
-  return first.startDate === second.startDate && first.endDate === second.endDate;
-}
 
 /** Drops every change that `current` already has. Returns null when nothing is left to write. */
 export function getEffectiveChanges(current: CalendarEvent, changes: EventChanges): EventChanges | null {

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/domain/createTaskQueue';
 import type { CalendarEvent } from '@/domain/events/calendarEvent';
 
 import { createAndroidCalendar } from './android/createAndroidCalendar';
@@ -5,7 +6,6 @@ import type { AdapterDependencies } from './CalendarLibrary';
 import { toDeviceCalendar } from './calendarMapping';
 import { EventNotFoundError, type CalendarStore, type EventDetails, type PermissionStatus } from './CalendarStore';
 import { getEffectiveChanges } from './changes';
-import { createTaskQueue } from './createTaskQueue';
 import { createIosCalendar } from './ios/createIosCalendar';
 import { assertWritable, getLibraryCalendar, listLibraryCalendars } from './libraryCalls';
 import type { StoredOccurrence } from './PlatformCalendar';

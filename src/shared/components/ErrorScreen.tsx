@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores } from '../state/AppContext';
@@ -9,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Screen } from './Screen';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = { isRepeatedError: boolean; onReset(): void };
 
@@ -18,7 +18,7 @@ export function ErrorScreen({ isRepeatedError, onReset }: Props) {
   const insets = useSafeAreaInsets();
   const { device, events, planner, toast } = useStores();
   const title = t('recovery.title');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   function returnToToday() {
     const { today } = device.getState();

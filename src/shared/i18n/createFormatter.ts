@@ -11,8 +11,6 @@ import { englishFormats } from './formats/english';
 import { japaneseFormats } from './formats/japanese';
 import { getTranslations } from './resources';
 
-export type Formatter = ReturnType<typeof createFormatter>;
-
 /** Pages call these once per cell or event, so they read the translations directly and bypass i18next's lookup. */
 export function createFormatter(language: Language, uses24HourClock: boolean) {
   const dateFormats = language === 'ja' ? japaneseFormats : englishFormats;

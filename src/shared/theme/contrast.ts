@@ -4,7 +4,7 @@ import mixPlugin from 'colord/plugins/mix';
 
 extend([a11yPlugin, mixPlugin]);
 
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 export const getContrast = (first: string, second: string) => colord(first).contrast(second);
 

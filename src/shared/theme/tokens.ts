@@ -7,6 +7,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Content stays a readable width on a tablet or in a desktop browser. */
 export const MAX_CONTENT_WIDTH = 480;
 
+/** A window below this height uses the compact layouts. */
+export const COMPACT_HEIGHT = 700;
+
 // Reanimated's default mass is 4, which oscillates for too long.
 export const springs = {
   press: { damping: 12, stiffness: 200, mass: 1 },

@@ -2,14 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getYear, SUPPORTED_RANGE } from '@/domain/dates/day';
+import { MAX_YEAR, MIN_YEAR } from '@/domain/dates/day';
 import { AppText } from '@/shared/components/AppText';
 import { SpringPressable } from '@/shared/components/SpringPressable';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/shared/theme/tokens';
-
-const MIN_YEAR = getYear(SUPPORTED_RANGE.firstDay);
-const MAX_YEAR = getYear(SUPPORTED_RANGE.lastDay);
 
 const listYears = (firstYear: number, lastYear: number, step: number) =>
   Array.from(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createDay, getYear, SUPPORTED_RANGE } from '@/domain/dates/day';
+import { createDay, MAX_YEAR, MIN_YEAR } from '@/domain/dates/day';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
@@ -11,9 +11,6 @@ import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { usePreferences } from '@/shared/state/AppContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '@/shared/theme/typography';
-
-const MIN_YEAR = getYear(SUPPORTED_RANGE.firstDay);
-const MAX_YEAR = getYear(SUPPORTED_RANGE.lastDay);
 
 type Props = { year: number; onChange(year: number): void; onPressYear(): void };
 

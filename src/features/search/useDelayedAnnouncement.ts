@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 const TYPING_PAUSE_MS = 800;
 
 /** Has a screen reader speak `message` once it has stopped changing, so that it does not interrupt typing. */
-export function useAnnouncement(message: string | null) {
+export function useDelayedAnnouncement(message: string | null) {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (message === null || !isFocused) return;
