@@ -2,14 +2,14 @@ import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { BackButton } from '@/shared/components/ScreenHeader';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/shared/theme/tokens';
 import { getFontFamily, textVariants } from '@/shared/theme/typography';
-
-const MAX_FONT_SCALE = 2;
+import { useInputColors } from '@/shared/theme/useInputColors';
 
 type Props = { hasText: boolean; shouldAutoFocus: boolean; onChangeText(text: string): void };
 
@@ -17,6 +17,7 @@ type Props = { hasText: boolean; shouldAutoFocus: boolean; onChangeText(text: st
 export function SearchField({ hasText, shouldAutoFocus, onChangeText }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const inputColors = useInputColors();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const label = t('search.inputLabel');
@@ -40,13 +41,12 @@ export function SearchField({ hasText, shouldAutoFocus, onChangeText }: Props) {
           <Icon name="search" size={18} color={isFocused ? 'accent' : 'mutedText'} />
         </View>
         <TextInput
+          {...inputColors}
           ref={inputRef}
           testID="search-input"
           role="searchbox"
           aria-label={label}
           placeholder={label}
-          placeholderTextColor={colors.mutedText}
-          selectionColor={colors.accent}
           autoFocus={shouldAutoFocus}
           autoCapitalize="none"
           autoCorrect={false}

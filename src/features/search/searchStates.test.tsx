@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createAllDayEvent } from '@dev/testing/fixtures';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -28,6 +28,12 @@ test('the first results show before the rest of the period is read', async () =>
   expect(getResultIds()).toEqual(['Yoga']);
   await advanceTime(2000);
   expect(getResultIds()).toEqual(['Yoga', 'Past yoga']);
+});
+
+test('the field has a selection colour only on iOS, because Android paints it opaque', async () => {
+  await renderApp();
+  await pressTestId('search-button');
+  expect(screen.getByTestId('search-input').props.selectionColor !== undefined).toBe(Platform.OS === 'ios');
 });
 
 test('typing reads nothing from the calendar store', async () => {

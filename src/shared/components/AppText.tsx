@@ -12,7 +12,7 @@ type Props = Omit<TextProps, 'children'> & {
   color?: ColorToken;
 };
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function AppText({ children, variant = 'body', weight, color = 'text', style, ...textProps }: Props) {
   const { colors } = useTheme();

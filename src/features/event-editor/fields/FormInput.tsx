@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/shared/components/AppText';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { fontFamilies, getFontFamily, textVariants, type TextVariant } from '@/shared/theme/typography';
+import { useInputColors } from '@/shared/theme/useInputColors';
 
 type Props = Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> & {
   /** Shown as the placeholder, and read by screen readers. */
@@ -14,7 +16,8 @@ type Props = Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> & {
 
 /** A change of text, length or font from outside ends a Japanese composition, so none happens while it has focus. */
 export function FormInput({ label, variant = 'body', style, ...inputProps }: Props) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const { language } = useFormatter();
   const [focusedFontFamily, setFocusedFontFamily] = useState<string | null>(null);
   const { fontSize, weight } = textVariants[variant];
@@ -24,15 +27,10 @@ export function FormInput({ label, variant = 'body', style, ...inputProps }: Pro
   return (
     <TextInput
       {...inputProps}
+      {...inputColors}
       aria-label={label}
       placeholder={label}
-      placeholderTextColor={colors.mutedText}
-      cursorColor={colors.accent}
-      // iOS takes its cursor from this. Android would paint it opaque behind the selected text.
-      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
-      selectionHandleColor={colors.accent}
-      keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onFocus={() => setFocusedFontFamily(fontFamily)}
       onBlur={() => setFocusedFontFamily(null)}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
