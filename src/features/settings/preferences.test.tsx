@@ -130,7 +130,7 @@ test('Settings shows the version', async () => {
 test("a font's licence shows its copyright notice and the licence text", async () => {
   await renderApp();
   await openSettings();
-  await pressButton('Licences');
+  await pressButton('Licenses');
   await pressButton(/^Zen Maru Gothic/);
   expect(screen.getByText(/^Copyright 2021 The Zen Maru Gothic Project Authors/)).toBeOnTheScreen();
   expect(screen.getByText(/^SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();

@@ -72,7 +72,7 @@ test('the title and art follow the first visible date', async () => {
 test('a list with no events in its first 30 days says so', async () => {
   await renderApp();
   await pressTestId('view-list');
-  expect(screen.getByText('No events in these 30 days.')).toBeOnTheScreen();
+  expect(screen.getByText('No events in the next 30 days.')).toBeOnTheScreen();
 });
 
 test('a heading marks where the next month starts', async () => {

@@ -6,7 +6,7 @@ const en = {
   suggestions: 'Recent events',
   startDate: { label: 'Starts', day: 'Start date', time: 'Start time' },
   endDate: { label: 'Ends', day: 'End date', time: 'End time' },
-  chooseCalendar: 'Choose',
+  chooseCalendar: 'Not selected',
   hiddenCalendar: 'Hidden',
   alarmLimit: 'You can choose up to {{amount}}.',
   datePicker: {
@@ -28,7 +28,7 @@ const en = {
     titleRequired: 'Enter a title.',
     titleTooLong: 'Keep the title to 200 characters or fewer.',
     endBeforeStart: 'The end can’t be before the start.',
-    calendarNotWritable: 'This calendar can’t be written to any more. Choose another.',
+    calendarNotWritable: 'Events can no longer be saved to this calendar. Choose another.',
     notesTooLong: 'Keep the notes to 2,000 characters or fewer.',
   },
   limits: {
@@ -37,11 +37,11 @@ const en = {
     calendar: 'This event can’t be moved to another calendar here.',
   },
   defaultCalendarGone: 'Your default calendar is no longer available, so another one is selected.',
-  noWritableCalendar: 'There is no calendar to save to. Add one, or an account, in your phone’s calendar app.',
+  noWritableCalendar: 'There is no calendar to save to. Add a calendar or an account in your phone’s calendar app.',
   checkAgain: 'Check again',
   failures: {
-    failed: 'The event could not be saved. What you entered is still here.',
-    notFound: 'This event was deleted or moved in another app. What you entered is still here.',
+    failed: 'The event could not be saved.\nWhat you entered is still here.',
+    notFound: 'This event was deleted or moved in another app.\nWhat you entered is still here.',
     systemApp:
       'Only your phone’s calendar app can make this change safely. Nothing was saved, and what you entered is still here.',
     incomplete:
@@ -90,7 +90,7 @@ const ja: typeof en = {
     titleRequired: 'タイトルを入力してください。',
     titleTooLong: 'タイトルは200文字以内で入力してください。',
     endBeforeStart: '終了は開始以降の日時にしてください。',
-    calendarNotWritable: 'このカレンダーには保存できません。ほかのカレンダーを選んでください。',
+    calendarNotWritable: 'このカレンダーには保存できません。\nほかのカレンダーを選んでください。',
     notesTooLong: 'メモは2,000文字以内で入力してください。',
   },
   limits: {
@@ -98,21 +98,20 @@ const ja: typeof en = {
     allDay: 'この繰り返しの終日設定は、端末のカレンダーアプリで変更できます。',
     calendar: 'この予定は、ほかのカレンダーに移動できません。',
   },
-  defaultCalendarGone: 'いつものカレンダーが見つからないため、別のカレンダーを選んでいます。',
-  noWritableCalendar:
-    '保存できるカレンダーがありません。端末のカレンダーアプリで、カレンダーかアカウントを追加してください。',
+  defaultCalendarGone: 'いつものカレンダーが見つからないため、\n別のカレンダーを選んでいます。',
+  noWritableCalendar: '保存できるカレンダーがありません。\n端末のカレンダーアプリで\n追加してください。',
   checkAgain: 'もう一度確認',
   failures: {
-    failed: '保存できませんでした。入力した内容は残っています。',
-    notFound: 'この予定は、ほかのアプリで削除または変更されました。入力した内容は残っています。',
-    systemApp: 'この変更は、端末のカレンダーアプリでのみ行えます。保存はされていませんが、入力した内容は残っています。',
-    incomplete: '保存が途中で止まりました。予定が重複していないか、ご確認ください。',
+    failed: '保存できませんでした。\n入力した内容は残っています。',
+    notFound: 'この予定は、ほかのアプリで\n削除または変更されました。\n入力した内容は残っています。',
+    systemApp: 'この変更は保存できませんでした。\nカレンダーアプリをお使いください。\n入力した内容は残っています。',
+    incomplete: '保存が途中で止まりました。\n予定の重複がないかご確認ください。',
     saveAsNew: '新しい予定として保存',
   },
   saved: '予定を保存しました',
-  savedHidden: '非表示中の「{{calendar}}」に保存しました。',
+  savedHidden: '非表示中の「{{calendar}}」に\n保存しました。',
   showCalendar: '表示する',
-  showFailed: 'カレンダーを表示できませんでした。設定からお試しください。',
+  showFailed: 'カレンダーを表示できませんでした。\n設定からお試しください。',
   discard: {
     title: '入力内容を破棄しますか？',
     message: 'この内容はまだ保存されていません。',

@@ -6,23 +6,23 @@ const en = {
   pages: {
     swipe: {
       title: 'Swipe to turn the page',
-      body: 'Swipe left for the next day, week or month, and right to go back. The pictures change with every month.',
+      body: 'Swipe left for the next day, week or month, and right to go back.\nThe pictures change every month.',
     },
     views: {
       title: 'Four views, one tap each',
-      body: 'Tap Day, Week, Month or List above the page. In Month, tap a date to open that day.',
+      body: 'Tap Day, Week, Month or List to switch.\nIn Month, tap a date to open that day.',
     },
     today: {
       title: 'Come back to today',
-      body: 'However far you have turned, tap Today to return. You stay in the same view.',
+      body: 'Tap Today to return from any date.\nYou stay in the same view.',
     },
     calendars: {
       title: 'Choose your calendars',
-      body: 'Keep work and private plans together or apart. Switch each calendar on or off in Settings.',
+      body: 'Show work, private plans or both.\nSwitch each calendar on or off in Settings.',
     },
     holidays: {
       title: 'Seeing a holiday twice?',
-      body: 'Japanese holidays are built in. If one shows twice, switch off the holiday calendar in Settings.',
+      body: 'Japanese holidays are built in.\nIf one shows twice, switch off the holiday calendar in Settings.',
     },
     'sync-window': {
       title: 'Missing older events?',
@@ -39,7 +39,7 @@ const en = {
     longPress: { title: 'Add from Month', body: 'Touch and hold a date to start an event on that day.' },
     quickEntry: {
       title: 'Quick entry',
-      body: 'Your recent events appear under the title of a new event. Tap one to fill in its time and place too.',
+      body: 'Your recent events appear under the title of a new event. Tap one to fill in its time and place.',
     },
     copy: { title: 'Copy to dates', body: 'Open an event and copy it to several dates at once. Handy for shifts.' },
     alerts: {
@@ -94,8 +94,8 @@ const ja: typeof en = {
       title: 'スタンプ',
       body: '日表示の笑顔のマークから、1日3つまで貼れます。この端末だけに保存され、カレンダーやほかの端末には同期されません。',
     },
-    jump: { title: '見たい月へジャンプ', body: 'ページ左上の月をタップすると、年と月を選べます。' },
-    longPress: { title: '長押しで予定を追加', body: '月表示で日付を長押しすると、その日の予定をすぐに書けます。' },
+    jump: { title: '見たい月へジャンプ', body: 'ページ左上の月をタップすると、\n年と月を選べます。' },
+    longPress: { title: '長押しで予定を追加', body: '月表示で日付を長押しすると、\nその日の予定をすぐに書けます。' },
     quickEntry: {
       title: 'いつもの予定はワンタップ',
       body: '新しい予定のタイトルの下に、最近の予定が並びます。タップすると時間や場所もまとめて入ります。',
@@ -112,8 +112,8 @@ const ja: typeof en = {
     rokuyo: { title: '六曜の意味', body: '日表示で六曜や吉日をタップすると、意味が見られます。' },
   },
   contact: {
-    button: 'メールで問い合わせる',
-    unavailable: 'この端末ではメールが設定されていません。',
+    button: 'メールで問い合わせ',
+    unavailable: 'メールが設定されていません。',
     subject: 'めぐり手帳についてのお問い合わせ',
     body: '（こちらに内容をご記入ください）\n\n\nアプリのバージョン：{{appVersion}}\n端末のOS：{{osName}} {{osVersion}}',
   },

@@ -1,6 +1,6 @@
 const en = {
   title: 'This page would not open',
-  message: 'Something went wrong in the app. Your saved events and stamps are safe.',
+  message: 'Something went wrong in the app.\nYour events and stamps are safe.',
   returnToToday: 'Back to today',
   openWithoutEvents: 'Open without events',
   eventsSuspended: 'Events are hidden for now. If one calendar causes this, switch it off in Settings.',

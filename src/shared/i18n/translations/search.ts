@@ -8,7 +8,7 @@ const en = {
   prompt: 'Search by title, location or notes.',
   loading: 'Looking through your calendars…',
   noResult: 'No events match in this period.',
-  accessMissing: 'Allow calendar access to search your events.',
+  accessMissing: 'Allow calendar access\nto search your events.',
   chooseCalendars: 'Choose calendars',
   incomplete: 'Some events could not be read, so results may be missing.',
   sections: { upcoming: 'Upcoming', past: 'Past' },
@@ -31,12 +31,12 @@ const ja: typeof en = {
   noResult: 'この期間には見つかりませんでした。',
   accessMissing: '予定を検索するには、\nカレンダーへのアクセスが必要です。',
   chooseCalendars: 'カレンダーを選ぶ',
-  incomplete: '一部の予定を\n読み込めませんでした。',
+  incomplete: '読み込めなかった\n予定があります。',
   sections: { upcoming: 'これからの予定', past: '過去の予定' },
   sectionCount: '{{resultCount}}件',
   resultCount: '{{resultCount}}件見つかりました',
   today: '今日',
-  weekdayInYear: '{{year}}年 {{weekday}}',
+  weekdayInYear: '{{year}}年({{weekday}})',
   notesSnippet: 'メモ：{{snippet}}',
 };
 

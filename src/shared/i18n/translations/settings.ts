@@ -1,7 +1,7 @@
 const en = {
   title: 'Settings',
   saveFailed: 'That change could not be saved, so it was undone.',
-  guideCaption: 'Kinako and Shiratama show you around',
+  guideCaption: 'Kinako and Shiratama\nshow you around',
   version: 'Version {{version}}',
   privacy: 'Meguri has no account and sends nothing out.',
   calendars: {
@@ -13,7 +13,7 @@ const en = {
     hiddenBySystem: 'Turned off in your phone’s calendar app, so it shows no events. Turn it on there.',
     loading: 'Loading calendars',
     noAccess: 'Allow calendar access to choose which calendars appear.',
-    empty: 'This phone has no calendars. Add one in its calendar app.',
+    empty: 'This phone has no calendars.\nAdd one in its calendar app.',
     reload: 'Check again',
   },
   pages: {
@@ -42,7 +42,7 @@ const en = {
     languages: { system: 'Same as phone', ja: '日本語', en: 'English' },
   },
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     introduction: 'Meguri is made with these works. Thank you to their authors.',
     categories: { fonts: 'Fonts', icons: 'Icons', almanac: 'Holiday and almanac data' },
     almanacNote: 'Future holidays follow the current law and can change.',
@@ -51,7 +51,7 @@ const en = {
 
 const ja: typeof en = {
   title: '設定',
-  saveFailed: '変更を保存できなかったため、元に戻しました。',
+  saveFailed: '変更を保存できなかったため、\n元に戻しました。',
   guideCaption: 'きなことしらたまが\nご案内します',
   version: 'バージョン {{version}}',
   privacy: 'めぐり手帳が予定を外部に送ることはありません。',
@@ -60,8 +60,8 @@ const ja: typeof en = {
     unnamedAccount: 'この端末',
     visibleCount: '{{calendarCount}}件中{{visibleCount}}件を表示',
     holiday: '祝日カレンダー',
-    duplicateHoliday: '祝日カレンダー（祝日が二重になることがあります）',
-    hiddenBySystem: '端末のカレンダーアプリで非表示のため、予定が出ません。そちらでオンにしてください。',
+    duplicateHoliday: '祝日カレンダー\n（重複する場合あり）',
+    hiddenBySystem: '端末のカレンダーアプリで\n非表示になっています。\nそちらでオンにすると\n予定が表示されます。',
     loading: 'カレンダーを読み込み中',
     noAccess: 'アクセスを許可すると、\nカレンダーを選べます。',
     empty: 'カレンダーがありません。\n端末のカレンダーアプリで\n追加してください。',
@@ -82,7 +82,7 @@ const ja: typeof en = {
     calendar: '保存先',
     calendarsUnread: 'カレンダーを読み込むと選べます。',
     noWritableCalendar: '予定を保存できるカレンダーがありません。',
-    calendarReplaced: '選んでいたカレンダーが使えなくなったため、「{{title}}」に保存します。',
+    calendarReplaced: '選んでいたカレンダーが使えないため、\n「{{title}}」に保存します。',
     timedAlert: '通知',
     allDayAlert: '終日の通知',
     alertDelivery: '通知は端末のカレンダーから届きます。',

@@ -2,7 +2,7 @@ const en = {
   title: 'Stamps',
   hint: 'Choose up to {{maxCount}} stamps for this day.',
   fullHint: 'All {{maxCount}} are chosen. Tap one to remove it.',
-  limitReached: 'A day holds up to {{maxCount}} stamps. Remove one to add another.',
+  limitReached: 'A day holds up to {{maxCount}} stamps.\nRemove one to add another.',
   remove: 'Remove {{name}}',
   saveFailed: 'The change could not be saved. Please try again.',
   storageNote: 'Stamps stay on this phone.',
@@ -14,7 +14,7 @@ const ja: typeof en = {
   fullHint: '{{maxCount}}つ貼りました。タップではがせます。',
   limitReached: 'スタンプは1日{{maxCount}}つまでです。\nどれかをはがしてから選んでください。',
   remove: '「{{name}}」をはがす',
-  saveFailed: '変更を保存できませんでした。もう一度お試しください。',
+  saveFailed: '変更を保存できませんでした。\nもう一度お試しください。',
   storageNote: 'スタンプはこの端末にだけ保存されます。',
 };
 
