@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
-import { Icon } from './Icon';
 import { Row } from './Row';
+import { SelectionMark } from './SelectionMark';
 import { Sheet } from './Sheet';
 
 export type Choice<Value> = { value: Value; label: string; caption?: string; leading?: ReactNode };
@@ -33,7 +33,7 @@ export function ChoiceSheet<Value extends string | number | null>({
             {...rowProps}
             role="radio"
             aria-checked={value === selectedValue}
-            trailing={value === selectedValue && <Icon name="check" color="accent" />}
+            trailing={<SelectionMark shape="radio" isChecked={value === selectedValue} />}
             onPress={() => {
               onClose();
               onSelect(value);

@@ -6,21 +6,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, radius, spacing, springs } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const RISE_DISTANCE = 80;
 
-type Props = { title: string; onClose(): void; children: ReactNode };
+type Props = {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays on screen while `children` scroll. */
+  footer?: ReactNode;
+};
 
 /**
  * A modal panel at the bottom of the screen, open for as long as it is mounted. iOS presents one modal at a time,
  * so a flow of several steps changes the content of one sheet.
  */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, children, footer }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + spacing.lg;
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withSpring(1, springs.page)), [progress]);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -39,7 +47,12 @@ export function Sheet({ title, onClose, children }: Props) {
           onAccessibilityEscape={onClose}
         >
           <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
+            <AppText
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton
@@ -53,10 +66,11 @@ export function Sheet({ title, onClose, children }: Props) {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+            contentContainerStyle={{ paddingBottom: footer ? spacing.xs : paddingBottom }}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, { borderColor: colors.line, paddingBottom }]}>{footer}</View>}
         </Animated.View>
       </View>
     </Modal>
@@ -81,4 +95,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -63,7 +63,18 @@ export function CopySheet({ details, calendar, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t('detail.copy.title')} onClose={() => !isPending && finishCopying(writtenCopies)}>
+    <Sheet
+      title={t('detail.copy.title')}
+      onClose={() => !isPending && finishCopying(writtenCopies)}
+      footer={
+        <Button
+          label={getConfirmLabel()}
+          testID="confirm-copy-button"
+          disabled={isPending || selectedDays.length === 0}
+          onPress={() => runTask(copyEvent)}
+        />
+      }
+    >
       <SheetBody>
         {accessAction && <ErrorBanner message={t('common.accessDenied')} action={accessAction} />}
         {failedDays.length > 0 && (
@@ -87,14 +98,6 @@ export function CopySheet({ details, calendar, onClose }: Props) {
           onPressDay={(day) => !isPending && setSelectedDays((days) => toggleDay(days, day))}
         />
       </View>
-      <SheetBody>
-        <Button
-          label={getConfirmLabel()}
-          testID="confirm-copy-button"
-          disabled={isPending || selectedDays.length === 0}
-          onPress={() => runTask(copyEvent)}
-        />
-      </SheetBody>
     </Sheet>
   );
 }

@@ -7,9 +7,9 @@ import type { EventDetails } from '@/services/calendar/CalendarStore';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ErrorBanner } from '@/shared/components/ErrorBanner';
-import { Icon } from '@/shared/components/Icon';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
+import { SelectionMark } from '@/shared/components/SelectionMark';
 import { Sheet } from '@/shared/components/Sheet';
 import { SheetBody } from '@/shared/components/SheetBody';
 import { useCalendars, useServices, useToast } from '@/shared/state/AppContext';
@@ -105,7 +105,7 @@ export function DeleteSheet({
                 aria-checked={choice === scope}
                 testID={`scope-${choice}`}
                 label={t(`detail.scopes.${choice}`)}
-                leading={choice === scope ? <Icon name="check-circle" color="accent" /> : <Icon name="circle" />}
+                leading={<SelectionMark shape="radio" isChecked={choice === scope} />}
                 disabled={isPending}
                 onPress={() => selectScope(choice)}
               />
@@ -113,7 +113,7 @@ export function DeleteSheet({
           </RowGroup>
         )}
         {renderAction()}
-        <Button variant="plain" shape="pill" label={t('common.cancel')} onPress={closeUnlessDeleting} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={closeUnlessDeleting} />
       </SheetBody>
     </Sheet>
   );

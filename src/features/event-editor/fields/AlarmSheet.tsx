@@ -6,8 +6,8 @@ import { getAlarmPresets, sortAlarmOffsets } from '@/domain/events/alarms';
 import type { AlarmOffset } from '@/domain/events/eventChanges';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { Icon } from '@/shared/components/Icon';
 import { Row } from '@/shared/components/Row';
+import { SelectionMark } from '@/shared/components/SelectionMark';
 import { Sheet } from '@/shared/components/Sheet';
 import { SheetBody } from '@/shared/components/SheetBody';
 import { useAlarmLabel } from '@/shared/i18n/useAlarmLabel';
@@ -27,7 +27,11 @@ export function AlarmSheet({ offsets, isAllDay, onChange, onClose }: Props) {
   const isFull = offsets.length >= MAX_ALARM_COUNT;
 
   return (
-    <Sheet title={t('detail.alarms.label')} onClose={onClose}>
+    <Sheet
+      title={t('detail.alarms.label')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} testID="alarm-done-button" onPress={onClose} />}
+    >
       <View style={styles.choices}>
         {choices.map((offset) => {
           const isChecked = offsets.includes(offset);
@@ -41,7 +45,7 @@ export function AlarmSheet({ offsets, isAllDay, onChange, onClose }: Props) {
               testID={`alarm-${offset}`}
               label={label}
               disabled={isFull && !isChecked}
-              leading={<Icon name={isChecked ? 'check-square' : 'square'} color={isChecked ? 'accent' : 'mutedText'} />}
+              leading={<SelectionMark shape="checkbox" isChecked={isChecked} />}
               onPress={() =>
                 onChange(
                   isChecked ? offsets.filter((other) => other !== offset) : sortAlarmOffsets([...offsets, offset]),
@@ -51,12 +55,13 @@ export function AlarmSheet({ offsets, isAllDay, onChange, onClose }: Props) {
           );
         })}
       </View>
-      <SheetBody>
-        <AppText variant="caption" color="mutedText">
-          {t('editor.alarmLimit', { amount: MAX_ALARM_COUNT })}
-        </AppText>
-        <Button label={t('common.done')} testID="alarm-done-button" onPress={onClose} />
-      </SheetBody>
+      {choices.length > MAX_ALARM_COUNT && (
+        <SheetBody>
+          <AppText variant="caption" color="mutedText">
+            {t('editor.alarmLimit', { amount: MAX_ALARM_COUNT })}
+          </AppText>
+        </SheetBody>
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { setAlarmOffsets } from '@/domain/editing/eventForm';
+import { groupCalendarsByAccount } from '@/domain/events/calendarAccounts';
 import { getWritableCalendars } from '@/domain/events/defaultCalendar';
 import { ChoiceSheet } from '@/shared/components/ChoiceSheet';
 import { ColorDot } from '@/shared/components/ColorDot';
@@ -27,12 +28,14 @@ export function CalendarSection({ request, form, errors, onChange }: SectionProp
   const defaultCalendarId = usePreferences((state) => state.defaultCalendarId);
   const [openSheet, setOpenSheet] = useState<'calendar' | 'alarms' | null>(null);
 
-  const writableCalendars = getWritableCalendars(calendars);
+  const writableCalendars = groupCalendarsByAccount(getWritableCalendars(calendars)).flatMap(
+    (account) => account.calendars,
+  );
   const calendar = calendars.find(({ id }) => id === form.calendarId);
   const { canChangeCalendar } = getEditLimits(request);
   const otherAlarmCount = request.mode === 'edit' ? request.details.otherAlarmCount : 0;
   const alarmSummary = getAlarmSummary({ alarmOffsets: form.alarmOffsets, otherAlarmCount }, form.schedule.allDay);
-  // A row's value is cut after two lines, and its caption is not.
+  // A caption has the row's full width, and a value about half of it.
   const isAlarmSummaryLong = form.alarmOffsets.length > 1 || otherAlarmCount > 0;
 
   function getFootnote() {
