@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
-import { ScreenHeader } from '@/shared/components/ScreenHeader';
+import { HeaderButton, ScreenHeader } from '@/shared/components/ScreenHeader';
 import { spacing } from '@/shared/theme/tokens';
 
 type Props = { isNew: boolean; saveButton?: { disabled: boolean; onPress(): void } };
@@ -25,16 +25,11 @@ export function EditorHeader({ isNew, saveButton }: Props) {
           <Button {...cancelProps} variant="plain" shape="pill" style={styles.cancel} />
         )
       }
-      trailing={
-        saveButton && (
-          <Button {...saveButton} shape="pill" label={t('editor.save')} testID="save-button" style={styles.save} />
-        )
-      }
+      trailing={saveButton && <HeaderButton {...saveButton} label={t('editor.save')} testID="save-button" />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   cancel: { paddingHorizontal: spacing.sm },
-  save: { minWidth: 72, paddingHorizontal: spacing.sm, marginRight: spacing.sm },
 });

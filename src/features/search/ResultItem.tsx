@@ -66,7 +66,7 @@ export function ResultItem({ row, words }: { row: ResultRow; words: string[] }) 
 const styles = StyleSheet.create({
   item: {
     flexDirection: 'row',
-    gap: 10,
+    gap: spacing.sm,
     marginHorizontal: spacing.lg,
     padding: 10,
     borderWidth: 1,

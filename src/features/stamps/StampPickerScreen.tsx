@@ -6,10 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Day } from '@/domain/dates/day';
 import { MAX_STAMPS_PER_DAY, type StampId } from '@/domain/stamps';
 import { AppText } from '@/shared/components/AppText';
-import { Button } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { Screen } from '@/shared/components/Screen';
-import { ScreenHeader } from '@/shared/components/ScreenHeader';
+import { HeaderButton, ScreenHeader } from '@/shared/components/ScreenHeader';
 import { useStamps, useToast } from '@/shared/state/AppContext';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -39,15 +38,7 @@ export function StampPickerScreen({ route }: StaticScreenProps<{ day: Day }>) {
       <ScreenHeader
         title={t('stamps.title')}
         leading={<View />}
-        trailing={
-          <Button
-            shape="pill"
-            label={t('common.done')}
-            testID="done-button"
-            onPress={() => navigation.goBack()}
-            style={styles.doneButton}
-          />
-        }
+        trailing={<HeaderButton label={t('common.done')} testID="done-button" onPress={() => navigation.goBack()} />}
       />
       <ChosenStamps day={day} stampIds={stampIds} onRemove={saveToggle} />
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
@@ -64,7 +55,6 @@ export function StampPickerScreen({ route }: StaticScreenProps<{ day: Day }>) {
 }
 
 const styles = StyleSheet.create({
-  doneButton: { marginRight: spacing.sm },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

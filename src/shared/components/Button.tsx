@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorToken } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
@@ -25,11 +25,20 @@ type Props = {
   shape?: 'block' | 'pill';
   icon?: IconName;
   disabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
 
-export function Button({ label, variant = 'primary', shape = 'block', icon, style, ...pressableProps }: Props) {
+export function Button({
+  label,
+  variant = 'primary',
+  shape = 'block',
+  icon,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+  ...pressableProps
+}: Props) {
   const { colors } = useTheme();
   const { background, text } = pressableProps.disabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
@@ -39,7 +48,7 @@ export function Button({ label, variant = 'primary', shape = 'block', icon, styl
       style={[styles.button, styles[shape], background && { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon name={icon} size={18} color={text} />}
-      <AppText variant="label" color={text} style={styles.label}>
+      <AppText variant="label" color={text} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </AppText>
     </SpringPressable>

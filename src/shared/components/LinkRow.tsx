@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../i18n/LocaleProvider';
 import { spacing } from '../theme/tokens';
@@ -7,20 +7,26 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
+/** Below this window width, in units of the font scale, the value goes under the label. */
+const MIN_INLINE_VALUE_WIDTH = 360;
+
 type Props = Omit<RowProps, 'trailing'> & { onPress(): void; value?: string; valueMark?: ReactNode };
 
 /** A row that opens a screen or a sheet, and shows the current value. */
 export function LinkRow({ value, valueMark, ...rowProps }: Props) {
   const { formatList } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width / fontScale >= MIN_INLINE_VALUE_WIDTH;
   return (
     <Row
       {...rowProps}
+      caption={isValueInline ? rowProps.caption : formatList([value, rowProps.caption]) || undefined}
       aria-label={formatList([rowProps.label, value, rowProps.caption])}
       trailing={
         <View style={styles.trailing}>
           {valueMark}
-          {value !== undefined && (
-            <AppText color="mutedText" numberOfLines={2} style={styles.value}>
+          {isValueInline && value !== undefined && (
+            <AppText color="mutedText" style={styles.value}>
               {value}
             </AppText>
           )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 
 export function BackButton() {
@@ -20,6 +21,13 @@ export function BackButton() {
       onPress={() => navigation.goBack()}
     />
   );
+}
+
+type HeaderButtonProps = { label: string; disabled?: boolean; testID: string; onPress(): void };
+
+/** The screen's main action. Its label scales no further than the title beside it. */
+export function HeaderButton(props: HeaderButtonProps) {
+  return <Button {...props} shape="pill" maxFontScale={MAX_COMPACT_FONT_SCALE} style={styles.button} />;
 }
 
 type Props = { title: string; /** Default: the back button. */ leading?: ReactNode; trailing?: ReactNode };
@@ -47,5 +55,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE },
   leading: { alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },
+  button: { minWidth: 72, paddingHorizontal: spacing.sm, marginRight: spacing.sm },
   title: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,9 +16,13 @@ const ENTER_DURATION_MS = 260;
 // Clears the planner's "+" and the other screens' footer buttons.
 const FOOTER_CLEARANCE = 80;
 
+/** In units of the font scale. Where the message would be narrower, the action wraps below it. */
+const MIN_MESSAGE_WIDTH = 140;
+
 export function ToastHost() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const toast = useToast((state) => state.toast);
   const hideToast = useToast((state) => state.hideToast);
 
@@ -40,7 +44,12 @@ export function ToastHost() {
         testID="toast"
         style={[styles.toast, { backgroundColor: colors.inverse }]}
       >
-        <AppText variant="detail" weight="semibold" color="onInverse" style={styles.message}>
+        <AppText
+          variant="detail"
+          weight="semibold"
+          color="onInverse"
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
           {message}
         </AppText>
         {action && (
@@ -74,17 +83,20 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, padding: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   action: {
-    maxWidth: '45%',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
   },
 });

@@ -76,7 +76,7 @@ export function DatePicker({ initialDay, selectedDays, markedDay, onPressDay }: 
           ({ day, holiday }) =>
             holiday &&
             getMonth(day) === month && (
-              <AppText key={day} variant="caption" color="sunday">
+              <AppText key={day} variant="caption" color="sunday" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {`${formatMonthDay(day)} ${formatHoliday(holiday)}`}
               </AppText>
             ),

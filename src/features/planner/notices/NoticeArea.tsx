@@ -27,10 +27,11 @@ function NoticeCard({
 }: Props & { notice: Notice }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { paperMargin, footerInset, addButtonSize, isNarrow } = usePlannerLayout();
+  const { paperMargin, footerInset, addButtonSize, isNarrow, fontScale } = usePlannerLayout();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   useEffect(() => () => onHeightChange(0), [onHeightChange]);
 
+  const hasRoomForIllustration = fontScale === 1;
   const box = {
     left: paperMargin,
     right: paperMargin + addButtonSize + spacing.lg,
@@ -44,7 +45,7 @@ function NoticeCard({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.card, box, { backgroundColor: colors.paper }]}
     >
-      <Illustration name={illustration} width={isNarrow ? 40 : 56} />
+      {hasRoomForIllustration && <Illustration name={illustration} width={isNarrow ? 40 : 56} />}
       <AppText variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
