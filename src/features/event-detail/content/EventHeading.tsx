@@ -8,12 +8,13 @@ import { getScheduleRange, type CalendarEvent } from '@/domain/events/calendarEv
 import { createIndexedEvent } from '@/domain/events/eventIndex';
 import { exceedsCharacterCount } from '@/domain/text/characters';
 import { AppText } from '@/shared/components/AppText';
-import { Button } from '@/shared/components/Button';
+import { Icon } from '@/shared/components/Icon';
+import { SpringPressable } from '@/shared/components/SpringPressable';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
 import { useAlmanacOptions } from '@/shared/state/useAlmanacOptions';
 import { useCalendarColors } from '@/shared/state/useCalendarColors';
 import { useTheme } from '@/shared/theme/ThemeProvider';
-import { radius, spacing } from '@/shared/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/shared/theme/tokens';
 
 import { LongText } from './LongText';
 import { useScheduleText } from './useScheduleText';
@@ -52,15 +53,19 @@ export function EventHeading({ event }: { event: CalendarEvent }) {
           </AppText>
         )}
         {isOverlong && !isExpanded && (
-          <Button
-            variant="secondary"
-            shape="pill"
-            label={t('detail.showFullTitle')}
+          <SpringPressable
+            aria-label={t('detail.showFullTitle')}
+            style={styles.expand}
             onPress={() => setExpanded(true)}
-          />
+          >
+            <AppText variant="detail" weight="semibold" color="accent" style={styles.wrappingText}>
+              {t('detail.showFullTitle')}
+            </AppText>
+            <Icon name="chevron-down" size={18} color="accent" />
+          </SpringPressable>
         )}
         <View style={styles.line}>
-          <AppText selectable variant="label" style={styles.dateText}>
+          <AppText selectable variant="label" style={styles.wrappingText}>
             {dateText}
           </AppText>
           {almanac?.rokuyo && (
@@ -94,6 +99,7 @@ const styles = StyleSheet.create({
   stripe: { width: 5, marginVertical: spacing.xs, borderRadius: radius.pill },
   texts: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  dateText: { flexShrink: 1 },
+  expand: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  wrappingText: { flexShrink: 1 },
   rokuyo: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.pill },
 });

@@ -28,7 +28,8 @@ import { MonthHeading } from './MonthHeading';
 /** After this many days without an event the list waits for a tap, so an empty calendar is not read to 2100. */
 const MAX_EMPTY_DAY_COUNT = 12 * LIST_STEP_DAY_COUNT;
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40, minimumViewTime: 0 };
+// On a small phone the footer leaves about a third of the last row on screen, and the title still has to follow it.
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25, minimumViewTime: 0 };
 
 export function ListView() {
   const startDate = usePlanner((state) => state.listStartDate);

@@ -18,7 +18,7 @@ import { PageButton } from './PageButton';
 import { usePageSubtitle } from './usePageSubtitle';
 
 const SIZES = {
-  regular: { left: 18, top: 8, number: 56, numberLine: 62, name: 19, subtitle: 13.5, chevron: 16 },
+  regular: { left: 18, top: 8, number: 56, numberLine: 62, name: 18, subtitle: 13.5, chevron: 16 },
   compact: { left: 14, top: 0, number: 32, numberLine: 36, name: 15, subtitle: 12, chevron: 14 },
 };
 

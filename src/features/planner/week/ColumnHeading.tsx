@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
   },
   small: { lineHeight: 12, textAlign: 'center', includeFontPadding: false },
-  stamps: { flexDirection: 'row' },
+  stamps: { flexDirection: 'row', alignItems: 'center', marginTop: 2 },
 });
