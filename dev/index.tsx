@@ -7,19 +7,22 @@ import { createDeviceService } from '@/services/createDeviceService';
 import { createMailService } from '@/services/createMailService';
 import type { Services } from '@/services/Services';
 
-import { createFakeCalendarStore } from './calendar/createFakeCalendarStore';
+import { createFakeCalendarStore, type FakeCalendarStore } from './calendar/createFakeCalendarStore';
 import type { PreviewFixture } from './calendar/fixture';
 import { createSampleFixture } from './sample/createSampleFixture';
 
 declare global {
   /** A browser test sets this before the page loads, to replace the sample data. */
   var meguriFixture: PreviewFixture | undefined;
+  /** A browser test changes the calendar through this while the app runs. */
+  var meguriCalendarStore: FakeCalendarStore;
 }
 
 const device = createDeviceService();
 const fixture =
   globalThis.meguriFixture ?? createSampleFixture(getLocalDay(Date.now()), device.getLocaleSettings().language);
 const calendarStore = createFakeCalendarStore(fixture);
+globalThis.meguriCalendarStore = calendarStore;
 
 const services: Services = {
   calendarStore,

@@ -31,7 +31,8 @@ async function captureSheet(browser: Browser, url: string, scenario: Scenario) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_MS);
         const column = schemeIndex * LANGUAGES.length + languageIndex;
-        layers.push({ input: await page.screenshot({ scale: 'css' }), top, left: GAP + column * columnWidth });
+        const input = await page.screenshot({ scale: 'css', animations: 'disabled' });
+        layers.push({ input, top, left: GAP + column * columnWidth });
       }
       await page.context().close();
     }

@@ -8,6 +8,7 @@ import type { Scenario } from '../Scenario';
 
 const VIEWS = ['month', 'week', 'day', 'list'];
 const EMPTY_FIXTURE = { calendars: [PERSONAL_CALENDAR], events: [] };
+const SCROLL_DISTANCE = 5000;
 
 const showView = (page: Page, view: string) => findByTestId(page, `view-${view}`).click();
 const waitForNotice = (page: Page) => findByTestId(page, 'notice').waitFor();
@@ -90,6 +91,17 @@ export const scenarios: Scenario[] = [
       await page.mouse.move(280, 400);
       await page.mouse.down();
       await page.mouse.move(130, 400, { steps: 10 });
+    },
+  },
+  {
+    name: 'planner-list-end',
+    getOptions: () => ({ fixture: EMPTY_FIXTURE }),
+    async reachState(page) {
+      await showView(page, 'list');
+      await findByTestId(page, 'event-list').hover();
+      const laterDatesButton = page.getByRole('button', { name: /^(さらに先を表示|Show later dates)$/ });
+      while (!(await laterDatesButton.isVisible())) await page.mouse.wheel(0, SCROLL_DISTANCE);
+      await page.mouse.wheel(0, SCROLL_DISTANCE);
     },
   },
   { name: 'jump-months', reachState: (page) => findByTestId(page, 'page-title').click() },
