@@ -12,7 +12,7 @@ const CROSS_FADE_MS = 180;
 const SCRIM_FADE_HEIGHT = 14;
 
 /** On the canvas, centred on the left edge of the title's area, which then lies in its inner half. */
-const TITLE_ELLIPSE = { centerY: 105, radiusX: 420, radiusY: 230 };
+const TITLE_ELLIPSE = { centerY: 105, radiusX: 390, radiusY: 230 };
 
 /**
  * Draws the refill's top slice against the paper and its bottom slice against the screen's edge. When the refill
