@@ -34,11 +34,13 @@ export function EventFields({ event, details, calendar }: Props) {
           caption={calendar.source || undefined}
         />
       )}
-      <FieldRow
-        icon="bell"
-        label={t('detail.alarms.label')}
-        value={details ? getAlarmSummary(details, event.schedule.allDay) : '…'}
-      />
+      {details && (
+        <FieldRow
+          icon="bell"
+          label={t('detail.alarms.label')}
+          value={getAlarmSummary(details, event.schedule.allDay)}
+        />
+      )}
       {event.notes ? <FieldRow icon="align-left" label={t('detail.notes')} value={event.notes} /> : null}
     </RowGroup>
   );

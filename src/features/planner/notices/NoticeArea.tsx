@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { Illustration } from '@/shared/components/Illustration';
 import { SpringPressable } from '@/shared/components/SpringPressable';
+import { useAnnouncement } from '@/shared/components/useAnnouncement';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, shadows, spacing } from '@/shared/theme/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '@/shared/theme/typography';
@@ -28,7 +29,7 @@ function NoticeCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { paperMargin, footerInset, addButtonSize, isNarrow, fontScale } = usePlannerLayout();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   useEffect(() => () => onHeightChange(0), [onHeightChange]);
 
   const hasRoomForIllustration = fontScale === 1;

@@ -4,7 +4,7 @@ import type { Day } from '@/domain/dates/day';
 import type { CalendarEvent } from '@/domain/events/calendarEvent';
 import type { EventBlock as EventBlockModel } from '@/domain/pages/blockLayout';
 import { useFormatter } from '@/shared/i18n/LocaleProvider';
-import { useCalendarColors } from '@/shared/state/useCalendarColors';
+import type { EventColors } from '@/shared/theme/eventColors';
 import { containsJapanese, getFontFamily } from '@/shared/theme/typography';
 
 import { PageButton } from '../page/PageButton';
@@ -26,15 +26,15 @@ type Props = {
   block: EventBlockModel;
   dayIndex: number;
   metrics: GridMetrics;
+  colors: EventColors;
   onPress(event: CalendarEvent): void;
 };
 
-export function EventBlock({ day, block, dayIndex, metrics, onPress }: Props) {
+export function EventBlock({ day, block, dayIndex, metrics, colors, onPress }: Props) {
   const { formatEventTitle, formatTimeRange, formatShortDate, formatList } = useFormatter();
-  const getCalendarColors = useCalendarColors();
   const { variant, fontScale } = metrics;
   const { event } = block.indexedEvent;
-  const { stripe, tint, onTint } = getCalendarColors(event.calendarId);
+  const { stripe, tint, onTint } = colors;
   const box = getBlockBox(block, dayIndex, metrics);
   const sizes = TEXT_SIZES[variant];
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { addDays, countDaysBetween, type Day } from '@/domain/dates/day';
 import { MINUTES_PER_DAY } from '@/domain/dates/instant';
 import type { DayColumn } from '@/domain/pages/timeGridPage';
+import { useCalendarColors } from '@/shared/state/useCalendarColors';
 import { usePalette } from '@/shared/theme/ThemeProvider';
 
 import { CellTapArea } from '../page/CellTapArea';
@@ -23,6 +24,7 @@ type Props = { firstDay: Day; columns: DayColumn[]; today: Day | null; isLoaded:
 /** The scrolling 00:00–24:00 grid of the day and week views. */
 export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props) {
   const { line } = usePalette();
+  const getCalendarColors = useCalendarColors();
   const { openEvent, startNewEvent } = useEventNavigation();
   const scrollViewRef = useInitialScroll({
     columns,
@@ -64,6 +66,7 @@ export function TimeGrid({ firstDay, columns, today, isLoaded, metrics }: Props)
               block={block}
               dayIndex={dayIndex}
               metrics={metrics}
+              colors={getCalendarColors(block.indexedEvent.event.calendarId)}
               onPress={openEvent}
             />
           )),
