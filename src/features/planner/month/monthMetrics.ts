@@ -11,7 +11,7 @@ export type MonthMetrics = ReturnType<typeof getMonthMetrics>;
 const REFERENCE_CELL_WIDTH = 53;
 // One lane more than the titles, for a holiday's name.
 const MAX_LANE_COUNT = MAX_TITLES_PER_CELL + 1;
-// Lanes shrink to this share of their height when that makes room for one more.
+// Lanes shrink to this share of their height when that makes room for one more title.
 const MIN_LANE_SHRINK = 0.88;
 
 /** A cell is, from the top: the number, a romanised rokuyo, the lanes, and a footer for stamps and "+n". */
@@ -38,7 +38,9 @@ export function getMonthMetrics(
   // Whole pixels, because Android rounds each line of the rokuyo columns up to one.
   const cellHeight = Math.floor(Math.max(fittedHeight, minHeight) * PixelRatio.get()) / PixelRatio.get();
   const lanesHeight = cellHeight - headerHeight - footerHeight;
-  const laneCount = Math.min(Math.floor(lanesHeight / (idealLaneHeight * MIN_LANE_SHRINK)), MAX_LANE_COUNT);
+  const idealLaneCount = Math.min(Math.floor(lanesHeight / idealLaneHeight), MAX_LANE_COUNT);
+  const shrunkLaneCount = Math.min(Math.floor(lanesHeight / (idealLaneHeight * MIN_LANE_SHRINK)), MAX_TITLES_PER_CELL);
+  const laneCount = Math.max(idealLaneCount, shrunkLaneCount);
 
   return {
     cellWidth,
